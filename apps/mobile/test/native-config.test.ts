@@ -97,3 +97,14 @@ describe('Android configuration', () => {
     expect(Number(maxSizeMb) * 1024 * 1024).toBeGreaterThan(5000 * postBytes);
   });
 });
+
+describe('autolinking', () => {
+  it.each([
+    ['apple', 'AppStoreBillingModule'],
+    ['android', 'app.utterpost.storebilling.PlayBillingModule'],
+  ])('finds the billing module for %s', (platform, className) => {
+    const { modules } = runExpoCommand('autolinking', ['resolve', '--platform', platform]);
+
+    expect(JSON.stringify(modules)).toContain(`"${className}"`);
+  });
+});
