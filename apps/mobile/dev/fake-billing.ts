@@ -19,7 +19,9 @@ export interface FakeBilling extends Billing {
   setReachable(reachable: boolean): void;
 }
 
-type Subscription = Omit<Entitlement, 'lastCheckedAt'>;
+interface Subscription extends Omit<Entitlement, 'lastCheckedAt' | 'trialEligible'> {
+  hasBoughtWeekly: boolean;
+}
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const TRIAL_DAYS = 3;
@@ -33,7 +35,7 @@ const NO_SUBSCRIPTION: Subscription = {
   productId: null,
   inTrial: false,
   expiresAt: null,
-  trialEligible: true,
+  hasBoughtWeekly: false,
 };
 
 function getTimestampInDays(dayCount: number): string {
@@ -43,8 +45,8 @@ function getTimestampInDays(dayCount: number): string {
 function createInitialSubscription(scenario: BillingScenario): Subscription {
   const overrides: Partial<Record<BillingScenario, Partial<Subscription>>> = {
     subscribed: { active: true, productId: 'monthly', expiresAt: getTimestampInDays(30) },
-    'trial-used': { trialEligible: false },
-    expired: { productId: 'weekly', expiresAt: getTimestampInDays(-2), trialEligible: false },
+    'trial-used': { hasBoughtWeekly: true },
+    expired: { productId: 'weekly', expiresAt: getTimestampInDays(-2), hasBoughtWeekly: true },
   };
   return { ...NO_SUBSCRIPTION, ...overrides[scenario] };
 }
@@ -59,18 +61,30 @@ export function createFakeBilling(scenario: BillingScenario = 'new'): FakeBillin
     return isReachable ? Promise.resolve(value) : Promise.reject(new Error('store is unreachable'));
   }
 
+  function isTrialEligible(): boolean {
+    return !subscription.active && !subscription.hasBoughtWeekly;
+  }
+
   function readEntitlement(): Entitlement {
-    return { ...subscription, lastCheckedAt: new Date().toISOString() };
+    const { active, productId, inTrial, expiresAt } = subscription;
+    return {
+      active,
+      productId,
+      inTrial,
+      expiresAt,
+      trialEligible: isTrialEligible(),
+      lastCheckedAt: new Date().toISOString(),
+    };
   }
 
   function activatePlan(productId: ProductId): void {
-    const inTrial = productId === 'weekly' && subscription.trialEligible;
+    const inTrial = productId === 'weekly' && isTrialEligible();
     subscription = {
       active: true,
       productId,
       inTrial,
       expiresAt: getTimestampInDays(inTrial ? TRIAL_DAYS : PRODUCTS[productId].periodDays),
-      trialEligible: subscription.trialEligible && !inTrial,
+      hasBoughtWeekly: subscription.hasBoughtWeekly || productId === 'weekly',
     };
   }
 
@@ -86,7 +100,7 @@ export function createFakeBilling(scenario: BillingScenario = 'new'): FakeBillin
         PRODUCT_IDS.map((id) => ({
           id,
           localizedPrice: PRODUCTS[id].localizedPrice,
-          trialEligible: id === 'weekly' && subscription.trialEligible,
+          trialEligible: id === 'weekly' && isTrialEligible(),
         })),
       ),
     purchase: (productId) => {
