@@ -4,7 +4,7 @@ import { parseEnvironment } from './parse-environment.js';
 
 // Each is 5 s below the app's own timeout, so the app receives the 504.
 const TRANSCRIPTION_TIMEOUT_MS = 55_000;
-const GENERATION_TIMEOUT_MS = 40_000;
+export const GENERATION_TIMEOUT_MS = 40_000;
 
 const limitSchema = z.coerce.number().pipe(z.int32().positive());
 

@@ -7,6 +7,7 @@ interface ErrorSummary {
 
 // Matches ECONNREFUSED, 57P01 and insufficient_quota, but no sentence, address or API key.
 const ERROR_CODE_PATTERN = /^(?:[A-Z_]{1,40}|[\dA-Z]{5}|[a-z_]{1,40})$/;
+const STACK_FRAME_PATTERN = /^ {4}at .+$/gm;
 
 /** Describes an error for the log without its message, which may quote content or an address. */
 export function summarizeError(error: unknown): ErrorSummary | undefined {
@@ -18,7 +19,8 @@ export function summarizeError(error: unknown): ErrorSummary | undefined {
   return {
     type: error.constructor.name,
     code: ERROR_CODE_PATTERN.test(code) ? code : undefined,
-    stackFrames: error.stack?.split(`${error.message}\n`)[1],
+    // `stack` starts with the message.
+    stackFrames: error.stack?.replace(error.message, '').match(STACK_FRAME_PATTERN)?.join('\n'),
     cause: summarizeError(error.cause),
   };
 }

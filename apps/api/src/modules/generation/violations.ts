@@ -1,0 +1,30 @@
+import type { GenerateRequest } from './generation.schema.js';
+import { splitClosingHashtags } from './hashtags.js';
+import { toPlainText } from './plain-text.js';
+import { formatPost } from './post-draft.js';
+import type { PostDraft, Violation } from './post-generator.port.js';
+import { measurePostLength } from './post-length.js';
+import { getSourceText } from './source-text.js';
+import { findUnverifiedValues } from './unverified-values.js';
+
+/** Lists the faults of a normalized draft that only rewriting can repair. */
+export function findViolations(draft: PostDraft, request: GenerateRequest): Violation[] {
+  const { settings, charLimit, currentText } = request;
+  const violations: Violation[] = [];
+
+  const length = measurePostLength(formatPost(draft), settings.platform);
+  if (length > charLimit) {
+    violations.push({ type: 'over-limit', length, charLimit });
+  }
+
+  const values = findUnverifiedValues(draft.body, getSourceText(request));
+  if (values.length > 0) {
+    violations.push({ type: 'unverified-values', values });
+  }
+
+  // New hashtags alone do not make a new version.
+  if (currentText && draft.body === splitClosingHashtags(toPlainText(currentText)).body) {
+    violations.push({ type: 'unchanged' });
+  }
+  return violations;
+}

@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{src,dev,evaluation}/**/*.spec.ts', 'test/*.e2e-spec.ts'],
+    // HTTP tests create a database each, and some start a server process.
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 10_000 } },
+  },
+});
