@@ -1,4 +1,5 @@
 import type { Billing, Entitlement, Plan, ProductId, PurchaseResult } from '@/core/ports/billing';
+import { STORAGE_KEY_PREFIX } from '@/shared/storage/storage-keys';
 
 import type {
   PlayModule,
@@ -20,7 +21,7 @@ import { STORE_PRODUCT_IDS, toStoreProductId } from './store-products';
 const SUBSCRIPTIONS_URL = 'https://play.google.com/store/account/subscriptions';
 const PACKAGE_NAME = 'app.utterpost';
 // A Play purchase does not name its offer, so the token of the one with the trial is stored.
-const TRIAL_TOKEN_KEY = 'billing:trial-purchase-token';
+const TRIAL_TOKEN_KEY = `${STORAGE_KEY_PREFIX}trial-purchase-token`;
 
 interface PlayBillingDependencies {
   nativeModule: PlayModule;
