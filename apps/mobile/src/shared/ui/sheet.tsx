@@ -1,0 +1,89 @@
+import { BottomSheet } from 'heroui-native/bottom-sheet';
+import { type ComponentRef, type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { cn } from './cn';
+import { IconButton } from './icon-button';
+import { LIMITED_FONT_SCALE, MAX_FONT_SCALE } from './text';
+import type { SheetController } from './use-sheet';
+
+const CORNER_RADIUS = 32;
+const MAX_WIDTH = 480;
+const TALL_DETENT = 0.92;
+
+interface SheetProps {
+  controller: SheetController;
+  title: string;
+  description?: string;
+  /** Stays under the title while the content scrolls. */
+  header?: ReactNode;
+  /** Stays at the bottom while the content scrolls. */
+  footer?: ReactNode;
+  /** Gives the sheet a fixed height in place of its content's. */
+  isTall?: boolean;
+  children?: ReactNode;
+}
+
+export function Sheet({
+  controller: { isOpen, close, nativeRef, handleDismiss },
+  title,
+  description,
+  header,
+  footer,
+  isTall = false,
+  children,
+}: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  if (!isOpen) {
+    return null;
+  }
+  return (
+    <BottomSheet
+      ref={nativeRef}
+      initialDetentIndex={0}
+      detents={[isTall ? TALL_DETENT : 'auto']}
+      cornerRadius={CORNER_RADIUS}
+      maxContentWidth={MAX_WIDTH}
+      scrollableRef={scrollViewRef}
+      accessibilityOptions={{ paneTitle: title }}
+      style={isTall ? { flex: 1 } : { flexShrink: 1 }}
+      onDidDismiss={handleDismiss}
+    >
+      <BottomSheet.Content className={cn('px-0 pb-0', isTall ? 'flex-1' : 'shrink')}>
+        <BottomSheet.Header isSticky className="gap-2 px-4 pt-6">
+          <View className="flex-row items-center gap-3">
+            <BottomSheet.Title
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              className="flex-1 font-bold text-2xl"
+            >
+              {title}
+            </BottomSheet.Title>
+            <IconButton label={t('common.close')} icon="close" iconSize={20} onPress={close} />
+          </View>
+          {header}
+        </BottomSheet.Header>
+        <ScrollView
+          ref={scrollViewRef}
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="gap-3 px-4 pb-4"
+        >
+          {description !== undefined && (
+            <BottomSheet.Description maxFontSizeMultiplier={MAX_FONT_SCALE} className="pb-1">
+              {description}
+            </BottomSheet.Description>
+          )}
+          {children}
+        </ScrollView>
+        {footer && (
+          <BottomSheet.Footer isSticky className="gap-2.5 bg-overlay px-4 pt-1 pb-4">
+            {footer}
+          </BottomSheet.Footer>
+        )}
+      </BottomSheet.Content>
+    </BottomSheet>
+  );
+}

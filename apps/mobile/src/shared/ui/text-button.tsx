@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { cn } from './cn';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface TextButtonProps {
+  label: string;
+  isDisabled?: boolean;
+  className?: string;
+  textClassName?: string;
+  onPress: () => void;
+}
+
+export function TextButton({
+  label,
+  isDisabled,
+  className,
+  textClassName,
+  onPress,
+}: TextButtonProps): ReactNode {
+  return (
+    <Touchable
+      disabled={isDisabled}
+      className={cn('justify-center', className)}
+      onPress={() => onPress()}
+    >
+      <Text className={cn('font-bold text-sm text-accent', textClassName)}>{label}</Text>
+    </Touchable>
+  );
+}

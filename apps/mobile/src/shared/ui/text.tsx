@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import { cn } from './cn';
+
+export const MAX_FONT_SCALE = 2;
+/** For text that is already large, or that sits in a control of fixed width. */
+export const LIMITED_FONT_SCALE = 1.3;
+
+export function Text({ className, ...props }: TextProps): ReactNode {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      className={cn('font-normal text-base text-foreground', className)}
+      {...props}
+    />
+  );
+}
+
+export function Heading({ className, ...props }: TextProps): ReactNode {
+  return (
+    <Text
+      role="heading"
+      maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+      className={cn('font-bold text-2xl', className)}
+      {...props}
+    />
+  );
+}
+
+export function SectionTitle({ className, ...props }: TextProps): ReactNode {
+  return (
+    <Text role="heading" className={cn('font-semibold text-sm text-muted', className)} {...props} />
+  );
+}
