@@ -1,0 +1,66 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { goBack } from '@/shared/navigation/go-back';
+import { cn } from '@/shared/ui/cn';
+import { Icon } from '@/shared/ui/icon';
+import { IconButton } from '@/shared/ui/icon-button';
+import { LevelBars } from '@/shared/ui/level-bars';
+import { CONTENT_COLUMN_CLASS } from '@/shared/ui/screen';
+import { Heading, Text } from '@/shared/ui/text';
+import { useIsShortScreen } from '@/shared/ui/use-is-short-screen';
+
+export function PaywallHeader(): ReactNode {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const isShortScreen = useIsShortScreen();
+
+  return (
+    <View className="bg-hero pt-safe-offset-2">
+      {isFocused && <StatusBar style="light" />}
+      <View className={cn(CONTENT_COLUMN_CLASS, 'flex-row items-center justify-between pb-2 pl-6')}>
+        {isShortScreen ? (
+          <Heading className="flex-1 text-xl text-hero-foreground">{t('paywall.title')}</Heading>
+        ) : (
+          <LevelBars
+            heights={[35, 85, 55, 100, 45]}
+            className="h-10 gap-1"
+            barClassName="w-2 bg-hero-accent"
+          />
+        )}
+        <IconButton
+          label={t('common.close')}
+          icon="close"
+          className="bg-hero-surface"
+          iconClassName="text-hero-foreground"
+          onPress={goBack}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** Left out on a short screen, where it would push the plans out of view. */
+export function PaywallHero(): ReactNode {
+  const { t } = useTranslation();
+
+  if (useIsShortScreen()) {
+    return null;
+  }
+  return (
+    <View className="rounded-b-4xl bg-hero">
+      <View className={cn(CONTENT_COLUMN_CLASS, 'gap-2.5 px-6 pt-1 pb-6')}>
+        <Heading className="pb-1 text-4xl text-hero-foreground">{t('paywall.title')}</Heading>
+        {t('paywall.benefits', { returnObjects: true }).map((benefit) => (
+          <View key={benefit} className="flex-row items-center gap-2">
+            <Icon name="checkmark-circle" className="text-hero-accent" />
+            <Text className="flex-1 font-medium text-hero-foreground">{benefit}</Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import type { ProductId } from '@/core/ports/billing';
+import { cn } from '@/shared/ui/cn';
+import { CONTENT_COLUMN_CLASS } from '@/shared/ui/screen';
+import { StatusView } from '@/shared/ui/status-view';
+
+import { usePlans } from '../hooks/use-plans';
+import { PaywallFooter } from './paywall-footer';
+import { PaywallHeader, PaywallHero } from './paywall-hero';
+import { PlanList, PlanListSkeleton } from './plan-list';
+
+export function PaywallScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { status, plans, reloadPlans } = usePlans();
+  const [selectedId, setSelectedId] = useState<ProductId>('weekly');
+  const selectedPlan = plans.find((plan) => plan.id === selectedId) ?? plans[0];
+
+  return (
+    <View className="flex-1 bg-background">
+      <PaywallHeader />
+      <ScrollView bounces={false} contentContainerClassName="grow">
+        <PaywallHero />
+        <View className={cn(CONTENT_COLUMN_CLASS, 'grow pt-5 pb-2')}>
+          {status === 'loading' && <PlanListSkeleton />}
+          {status === 'unreachable' && (
+            <StatusView
+              icon="cloud-offline-outline"
+              tone="warning"
+              title={t('paywall.unreachable.title')}
+              message={t('paywall.unreachable.message')}
+            />
+          )}
+          {selectedPlan && (
+            <PlanList plans={plans} selectedId={selectedPlan.id} onSelect={setSelectedId} />
+          )}
+        </View>
+      </ScrollView>
+      <PaywallFooter plan={selectedPlan} onRetry={status === 'unreachable' ? reloadPlans : null} />
+    </View>
+  );
+}
