@@ -1,0 +1,1 @@
+export { ProcessingScreen as default } from '@/features/processing/components/processing-screen';

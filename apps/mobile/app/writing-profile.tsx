@@ -1,0 +1,1 @@
+export { WritingProfileScreen as default } from '@/features/writing-profile/components/writing-profile-screen';

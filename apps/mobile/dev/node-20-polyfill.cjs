@@ -1,0 +1,8 @@
+// Expo's dev server calls this on a page reload, and Node 20 lacks it.
+Promise.withResolvers ??= () => {
+  const resolvers = {};
+  resolvers.promise = new Promise((resolve, reject) =>
+    Object.assign(resolvers, { resolve, reject }),
+  );
+  return resolvers;
+};

@@ -1,0 +1,4 @@
+import { createDeviceDependencies } from '@/bootstrap/create-device-dependencies';
+import { registerApp } from '@/bootstrap/register-app';
+
+registerApp(createDeviceDependencies());
