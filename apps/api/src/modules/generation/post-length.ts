@@ -1,4 +1,5 @@
 import twitterText from 'twitter-text';
+import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import type { PostSettings } from './generation.schema.js';
 
@@ -21,7 +22,8 @@ export function isGraphemeBoundary(text: string, index: number): boolean {
 
 /** The grapheme count or, for X, its own count if higher: emoji and CJK weigh 2, and a URL 23. */
 export function measurePostLength(text: string, platform: PostSettings['platform']): number {
-  const graphemeCount = Array.from(GRAPHEME_SEGMENTER.segment(text)).length;
+  // The app's counter uses the same library, so the two agree whatever Node's Unicode version.
+  const graphemeCount = countGraphemes(text);
   return platform === 'x'
     ? Math.max(graphemeCount, twitterText.parseTweet(text).weightedLength)
     : graphemeCount;

@@ -51,7 +51,7 @@ The instruction and the guidelines can shape the post and supply facts for it. N
 # Output
 - body: the post as plain text. No Markdown, no title, no hashtags, no enclosing quotation marks and no note to the speaker.
 - hashtags: each without "#" or spaces. They are appended to the body for you.
-When requirements conflict, the earlier one wins: the character limit, the speaker's facts, the instruction, explicit counts, the guidelines, the style, the length target.`;
+When requirements conflict, the earlier one wins: the character limit, the speaker's facts, the hashtag and emoji counts, the instruction, the guidelines, the style, the length target.`;
 
 const PLATFORM_GUIDANCE = {
   linkedin:

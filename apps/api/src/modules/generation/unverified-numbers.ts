@@ -58,19 +58,27 @@ function listReadings({ groups }: RegExpExecArray): string[] {
   return readings;
 }
 
+function omitKnownNumbers(numbers: RegExpExecArray[], knownReadings: string[]): RegExpExecArray[] {
+  const knownReadingSet = new Set(knownReadings);
+  return numbers.filter(
+    (number) => !listReadings(number).some((reading) => knownReadingSet.has(reading)),
+  );
+}
+
 /** Returns the numbers in `body`, as written there, that `sourceText` has in neither digits nor words. */
 export function findUnverifiedNumbers(body: string, sourceText: string): string[] {
-  const knownReadings = new Set([
-    ...Array.from(sourceText.matchAll(SOURCE_NUMBER_PATTERN)).flatMap(listReadings),
-    ...readNumberWords(sourceText),
-  ]);
+  const knownReadings = [...sourceText.matchAll(SOURCE_NUMBER_PATTERN)].flatMap(listReadings);
   // "3 lessons" above three items counts the post's own list.
   const listMarkers = body.match(LIST_NUMBER_PATTERN) ?? body.match(BULLET_PATTERN);
   if (listMarkers) {
-    knownReadings.add(`${listMarkers.length}`);
+    knownReadings.push(`${listMarkers.length}`);
   }
 
-  return Array.from(body.replaceAll(LIST_NUMBER_PATTERN, '').matchAll(POST_NUMBER_PATTERN))
-    .filter((match) => !listReadings(match).some((reading) => knownReadings.has(reading)))
-    .map(([writtenNumber]) => writtenNumber);
+  const numbers = [...body.replaceAll(LIST_NUMBER_PATTERN, '').matchAll(POST_NUMBER_PATTERN)];
+  const remainingNumbers = omitKnownNumbers(numbers, knownReadings);
+  // Reading number words is the slowest check, and most posts do not need it.
+  if (remainingNumbers.length === 0) {
+    return [];
+  }
+  return omitKnownNumbers(remainingNumbers, readNumberWords(sourceText)).map(([text]) => text);
 }

@@ -1,11 +1,16 @@
 import type { GenerateRequest } from './generation.schema.js';
-import { splitClosingHashtags } from './hashtags.js';
-import { toPlainText } from './plain-text.js';
 import { formatPost } from './post-draft.js';
 import type { PostDraft, Violation } from './post-generator.port.js';
 import { measurePostLength } from './post-length.js';
 import { getSourceText } from './source-text.js';
 import { findUnverifiedValues } from './unverified-values.js';
+
+function removeHashtagLine(text: string): string {
+  return text
+    .replaceAll('\r\n', '\n')
+    .replace(/\n#.*$/, '')
+    .trimEnd();
+}
 
 /** Lists the faults of a normalized draft that only rewriting can repair. */
 export function findViolations(draft: PostDraft, request: GenerateRequest): Violation[] {
@@ -23,7 +28,7 @@ export function findViolations(draft: PostDraft, request: GenerateRequest): Viol
   }
 
   // New hashtags alone do not make a new version.
-  if (currentText && draft.body === splitClosingHashtags(toPlainText(currentText)).body) {
+  if (currentText && draft.body === removeHashtagLine(currentText)) {
     violations.push({ type: 'unchanged' });
   }
   return violations;

@@ -11,6 +11,8 @@ export function createOpenAiClient({ apiKey, baseUrl }: OpenAiConfig): OpenAI {
     maxRetries: 0,
     // Overrides OPENAI_LOG, whose debug level prints request bodies.
     logLevel: 'off',
+    // To be able to follow a redirect, fetch keeps a copy of every upload.
+    fetchOptions: { redirect: 'error' },
   });
 }
 
