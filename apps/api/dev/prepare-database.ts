@@ -24,7 +24,8 @@ export async function executeSql(databaseUrl: string, sql: string): Promise<Quer
   }
 }
 
-async function hasDatabase(databaseUrl: string): Promise<boolean> {
+/** Rejects with a one-line message if the PostgreSQL server itself is unreachable. */
+export async function hasDatabase(databaseUrl: string): Promise<boolean> {
   try {
     await executeSql(databaseUrl, 'SELECT 1');
     return true;

@@ -28,7 +28,8 @@ export class RequestCounterRepository {
             THEN counter.expires_at ELSE excluded.expires_at END
         RETURNING
           request_count AS "requestCount",
-          ceil(extract(epoch FROM expires_at - clock_timestamp()))::integer AS "secondsUntilExpiry"`,
+          greatest(1, ceil(extract(epoch FROM expires_at - clock_timestamp())))::integer
+            AS "secondsUntilExpiry"`,
       values: [key, windowMs],
     });
     assert.ok(counter, 'upsert into request_counters returned no row');

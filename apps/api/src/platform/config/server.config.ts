@@ -13,7 +13,7 @@ const serverEnvironmentSchema = z.object({
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   TRUST_PROXY_HOPS: z.coerce.number().int().min(0),
-  RATE_LIMIT_SECRET: z.string().min(16),
+  RATE_LIMIT_SECRET: z.string(),
   RATE_LIMIT_PER_MINUTE: limitSchema.default(30),
   RATE_LIMIT_PER_DAY: limitSchema.default(500),
   DAILY_REQUEST_QUOTA: limitSchema,

@@ -12,7 +12,10 @@ function toApiError(error: unknown): ApiError {
 
   switch (error instanceof Error && 'status' in error ? error.status : undefined) {
     case 400:
-      return new ApiError('invalid_request', 'request body is malformed or has an unexpected part');
+      return new ApiError(
+        'invalid_request',
+        'request has malformed JSON, a malformed form or an unexpected form part',
+      );
     case 404:
       return new ApiError('not_found', 'no route matches the method and path');
     case 413:
