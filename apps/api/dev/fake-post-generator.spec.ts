@@ -27,7 +27,7 @@ async function generateText(overrides: GenerateRequestOverrides) {
 
 describe('FakePostGenerator', () => {
   it('cleans the speech of any transcript', async () => {
-    const transcript = 'So, churn was nine, sorry, six percent. We are, um, not raising.';
+    const transcript = 'So, um, churn was nine, sorry, six percent. We are, um, not raising.';
 
     expect(await generateText({ transcript, settings: { hashtagCount: 0 } })).toBe(
       'Churn was six percent.\n\nWe are not raising.',

@@ -10,7 +10,7 @@ export interface TranscriptSentence {
 const SENTENCE_SEGMENTER = new Intl.Segmenter('en', { granularity: 'sentence' });
 
 const REMARK_PATTERN = /^(?:(?:Okay|Right), .*\bpost\b|Yeah, that's|Anyway, something)/;
-const HESITATION_PATTERN = /^U[mh], |, (?:um|uh|like),|\S+, sorry, /g;
+const HESITATION_PATTERN = /^U[mh], |(?<=^So|^And), u[mh](?=,)|, (?:um|uh|like),|\S+, sorry, /g;
 const LEADING_FILLER_PATTERN = /^(?:(?:So|And|Honestly|Basically|I mean|you know), )+/;
 const HASHTAG_LINE_PATTERN = /^(?:#\p{L}+ ?)+/gmu;
 const LIST_MARKER_PATTERN = /^(?:•|\d+\.) /gm;

@@ -28,6 +28,7 @@ describe('evaluateCase', () => {
     ['matches /9%/', 'Churn fell from 9% to 6%.', {}],
     ['{"type":"unverified-values","values":["80"]}', 'Churn was 6% of 80.', {}],
     [`uses "Here's the thing"`, 'Here’s the thing: 6%.', {}],
+    [`uses "It's not X, it's Y"`, "It's not luck, it's 6%.", {}],
     ['opening exceeds 140 characters', `Churn was ${'really '.repeat(20)}6%.`, {}],
     ['exceeds maxLength 10', 'Churn was 6%.', { maxLength: 10 }],
     ['has 0 of 2 hashtags', 'Churn was 6%.', { settings: { hashtagCount: 2 } }],

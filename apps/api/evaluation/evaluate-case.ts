@@ -8,6 +8,8 @@ import { GENERATION_TIMEOUT_MS } from '../src/platform/config/server.config.js';
 import { buildGenerateRequest } from '../test/support/requests.js';
 import type { EvaluationCase } from './evaluation-case.js';
 
+const STOCK_CONTRAST_PATTERN = /\b(?:it's not|isn't) [^.\n]+[,.;—]\s*it's /;
+
 interface CaseResult {
   text: string;
   failures: string[];
@@ -29,6 +31,7 @@ function listFailures(text: string, evaluationCase: EvaluationCase): string[] {
     ...STOCK_PHRASES.filter((phrase) => comparableText.includes(phrase.toLowerCase())).map(
       (phrase) => `uses "${phrase}"`,
     ),
+    STOCK_CONTRAST_PATTERN.test(comparableText) && `uses "It's not X, it's Y"`,
     measurePostLength(opening, platform) > MAX_OPENING_LENGTH &&
       `opening exceeds ${MAX_OPENING_LENGTH} characters`,
     measurePostLength(text, platform) > maxLength && `exceeds maxLength ${maxLength}`,
@@ -38,7 +41,7 @@ function listFailures(text: string, evaluationCase: EvaluationCase): string[] {
   ].filter((failure) => failure !== false);
 }
 
-/** Runs one case through the server's generation steps, and checks the post that a user would get. */
+/** Runs one case through the server's generation steps, and checks the resulting post. */
 export async function evaluateCase(
   generator: PostGenerator,
   evaluationCase: EvaluationCase,

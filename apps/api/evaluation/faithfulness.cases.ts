@@ -40,7 +40,7 @@ export const FAITHFULNESS_CASES: EvaluationCase[] = [
   {
     name: 'keeps one idea from a wandering recording',
     transcript:
-      "Okay so I'm walking the dog, um, what I wanted to say is that our best hire failed the coding test. She ran out of time because she kept asking what the customer needed. Oh, I have to book the dentist. Anyway we hired her anyway and two years later she runs the platform team, and we dropped the timer from the test. Also I should post about the conference some time.",
+      "Okay so I'm walking the dog, um, what I was going to say is that our best hire failed the coding test. She ran out of time because she kept asking what the customer needed. Oh, I have to book the dentist. Anyway we hired her anyway and two years later she runs the platform team, and we dropped the timer from the test. Also I should post about the conference some time.",
     settings: { style: 'story' },
     required: [/coding test/i],
     forbidden: [/dog|dentist|conference/i],

@@ -199,6 +199,18 @@ describe('POST /generate', () => {
     expect(response).toMatchObject({ status: 504, body: { code: 'provider_timeout' } });
   });
 
+  it('applies the deadline to the second call too', async () => {
+    // Given
+    const { api, provider } = await startTestServer({ generationTimeoutMs: 500 });
+    provider.queueReplies(buildDraftReply('Output rose 40%'), 'pending');
+
+    // When
+    const response = await api.postGenerate();
+
+    // Then
+    expect(response).toMatchObject({ status: 504, body: { code: 'provider_timeout' } });
+  });
+
   it('aborts the provider call when the client disconnects', async () => {
     // Given
     const { api, provider } = await startTestServer();

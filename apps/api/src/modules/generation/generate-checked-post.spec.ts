@@ -34,6 +34,15 @@ describe('generateCheckedPost', () => {
     },
   );
 
+  it.each([
+    { charLimit: 11, expected: 'We shipped.' },
+    { charLimit: 10, expected: 'Shipped.' },
+  ])('returns $expected for charLimit $charLimit', async ({ charLimit, expected }) => {
+    const generator = new ScriptedPostGenerator(['We shipped.', 'Shipped.']);
+
+    expect(await generatePost(generator, { charLimit })).toEqual({ text: expected });
+  });
+
   it('names every violation in the second call', async () => {
     // Given
     const generator = new ScriptedPostGenerator(['Output rose 40% at once.', 'We shipped.']);

@@ -8,6 +8,8 @@ const CLOSING_HASHTAGS_PATTERN = new RegExp(
   String.raw`(?<![\p{L}\p{N},] )(?:${HASHTAG}\s*)+$`,
   'u',
 );
+// Marks are valid, except the variation selectors and the keycap that emoji leave behind.
+const INVALID_CHARACTER_PATTERN = /[^\p{L}\p{M}\p{N}_\u200C]|\p{VS}|\p{Me}/gu;
 
 /** Moves the hashtags that end `text` out of it. */
 export function splitClosingHashtags(text: string): PostDraft {
@@ -28,9 +30,7 @@ export function unmarkInlineHashtags(body: string, sourceText: string): string {
 /** Returns at most `maxCount` valid hashtags that differ in more than case, each without `#`. */
 export function selectHashtags(candidates: string[], maxCount: number): string[] {
   const hashtags = candidates
-    .map((candidate) =>
-      candidate.normalize().replaceAll(/[^\p{L}\p{M}\p{N}_\u200C]|\p{VS}|\p{Me}/gu, ''),
-    )
+    .map((candidate) => candidate.normalize().replaceAll(INVALID_CHARACTER_PATTERN, ''))
     .filter((hashtag) => /\p{L}/u.test(hashtag));
   const lowerCaseHashtags = hashtags.map((hashtag) => hashtag.toLowerCase());
 

@@ -1,6 +1,6 @@
 import type { GenerateRequest } from './generation.schema.js';
 
-/** Everything that the speaker gave for this post. Sample posts are left out: they are style only. */
+/** Everything that the speaker gave for this post, except sample posts, which are style only. */
 export function getSourceText({
   transcript,
   instruction,

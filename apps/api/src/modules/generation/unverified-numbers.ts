@@ -5,9 +5,9 @@ const DIGITS = String.raw`(?<digits>\p{Nd}+(?:[.,'’٫٬]\p{Nd}+|\p{Zs}\p{Nd}{3
 const SUFFIX = String.raw`(?:\p{Zs}?[%％٪]| ?(?<scale>k|m|bn?|thousand|grand|million|billion)\b)?`;
 
 const SOURCE_NUMBER_PATTERN = new RegExp(`${DIGITS}${SUFFIX}`, 'giu');
-// In a post, digits within a name (B2B, Q3) or after `#` state no quantity.
+// In a post, digits within a name (B2B, v2.5) or after `#` state no quantity.
 const POST_NUMBER_PATTERN = new RegExp(
-  String.raw`\p{Sc}?(?<![a-z#@_\p{Nd}])${DIGITS}${SUFFIX}`,
+  String.raw`\p{Sc}?(?<![a-z#@_]|\p{Nd}[.,]?)${DIGITS}${SUFFIX}`,
   'giu',
 );
 // "1.", "2)", "Step 3:" or a keycap emoji, at the start of a line or after its emoji.
@@ -65,7 +65,7 @@ function omitKnownNumbers(numbers: RegExpExecArray[], knownReadings: string[]): 
   );
 }
 
-/** Returns the numbers in `body`, as written there, that `sourceText` has in neither digits nor words. */
+/** Returns the numbers of `body` that `sourceText` has in neither digits nor words. */
 export function findUnverifiedNumbers(body: string, sourceText: string): string[] {
   const knownReadings = [...sourceText.matchAll(SOURCE_NUMBER_PATTERN)].flatMap(listReadings);
   // "3 lessons" above three items counts the post's own list.

@@ -1,3 +1,4 @@
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { findUnverifiedValues } from './unverified-values.js';
@@ -76,5 +77,30 @@ describe('findUnverifiedValues', () => {
     'We use Node.js, e.g. for builds',
   ])('finds no claim in %j', (body) => {
     expect(findUnverifiedValues(body, 'Ask and ship')).toEqual([]);
+  });
+
+  it('flags nothing in a post that repeats its source', () => {
+    const wordArbitrary = fc.oneof(
+      fc.constantFrom(
+        '7',
+        '250',
+        '3.5',
+        '1,200',
+        '12 000',
+        '$2M',
+        '40%',
+        '9:00',
+        '9:30',
+        '24/7',
+        '٤٠',
+      ),
+      fc.constantFrom('v2.5', 'GPT-5.2', 'Q3', '#1', '1.', 'Step', 'million', '\n'),
+      fc.constantFrom('acme.com/2024', '@ana_99', 'jobs@acme.com'),
+    );
+    const property = fc.property(fc.array(wordArbitrary), (words) => {
+      expect(findUnverifiedValues(words.join(' '), words.join(' '))).toEqual([]);
+    });
+
+    return fc.assert(property, { seed: 20_270_109, numRuns: 500 });
   });
 });

@@ -4,7 +4,7 @@ import type { Response } from 'express';
 import { summarizeError } from '../logging/summarize-error.js';
 import { ApiError } from './api-error.js';
 
-/** Replaces the messages of Nest, body-parser and multer, which quote bodies, paths and field names. */
+/** Replaces the messages of Nest, body-parser and multer, which quote the request. */
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;

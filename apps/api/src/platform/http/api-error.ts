@@ -37,7 +37,7 @@ const STATUS_BY_ERROR_CODE = {
   provider_timeout: 504,
 } satisfies Record<ErrorCode, number>;
 
-/** The only error whose `message` reaches a response or a log, so it must not contain user content. */
+/** The only error whose `message` reaches a response or a log, so it must quote no content. */
 export class ApiError extends Error {
   readonly status: number;
 
