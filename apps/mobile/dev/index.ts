@@ -6,9 +6,10 @@ import { Platform } from 'react-native';
 import { registerApp } from '@/bootstrap/register-app';
 import { devicePorts } from '@/shared/infra/device-ports';
 
+import { createScenarioBilling } from './billing-scenario';
 import { browserAudioFileStore } from './browser-audio-file-store';
+import { defineConnectionType } from './browser-connection';
 import { browserFileExporter, browserLinkOpener } from './browser-sharing';
-import { BILLING_SCENARIOS, type BillingScenario, createFakeBilling } from './fake-billing';
 
 const API_PORT = 3000;
 const isBrowser = Platform.OS === 'web';
@@ -19,14 +20,13 @@ function getDefaultApiUrl(): string {
   return `http://${new URL(`http://${host}`).hostname}:${API_PORT}`;
 }
 
-function getBillingScenario(): BillingScenario {
+function getBillingScenario(): string {
   const queryValue = isBrowser ? new URLSearchParams(window.location.search).get('billing') : null;
-  const name = queryValue ?? process.env.EXPO_PUBLIC_BILLING_SCENARIO ?? 'new';
-  const scenario = BILLING_SCENARIOS.find((candidate) => candidate === name);
-  if (!scenario) {
-    throw new Error(`billing scenario "${name}" is not one of ${BILLING_SCENARIOS.join(', ')}`);
-  }
-  return scenario;
+  return queryValue ?? process.env.EXPO_PUBLIC_BILLING_SCENARIO ?? 'new';
+}
+
+if (isBrowser) {
+  defineConnectionType();
 }
 
 registerApp({
@@ -37,5 +37,5 @@ registerApp({
     linkOpener: browserLinkOpener,
   }),
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? getDefaultApiUrl(),
-  billing: createFakeBilling(getBillingScenario()),
+  billing: createScenarioBilling(getBillingScenario()),
 });

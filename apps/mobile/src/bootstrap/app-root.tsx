@@ -14,7 +14,7 @@ import { StoreProvider } from './store-provider';
 
 const HEROUI_CONFIG: HeroUINativeConfig = {
   devInfo: { stylingPrinciples: false },
-  toast: { maxToasts: 1 },
+  toast: { maxToasts: 1, insets: { left: 16, right: 16 } },
 };
 
 interface AppRootProps extends ComponentProps<typeof ExpoRoot> {

@@ -10,7 +10,7 @@ import Animated, {
 
 const PULSE_DURATION_MS = 700;
 const STAGGER_MS = 220;
-const MIN_OPACITY = 0.3;
+const MIN_OPACITY = 0.5;
 
 interface PulseViewProps {
   /** Offsets the pulse from that of its siblings. */

@@ -1,11 +1,12 @@
 import { BottomSheet } from 'heroui-native/bottom-sheet';
 import { type ComponentRef, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { cn } from './cn';
 import { IconButton } from './icon-button';
 import { LIMITED_FONT_SCALE, MAX_FONT_SCALE } from './text';
+import { useIsShortScreen } from './use-is-short-screen';
 import type { SheetController } from './use-sheet';
 
 const CORNER_RADIUS = 32;
@@ -36,6 +37,8 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const isShortScreen = useIsShortScreen();
+  const { height } = useWindowDimensions();
 
   if (!isOpen) {
     return null;
@@ -47,6 +50,7 @@ export function Sheet({
       detents={[isTall ? TALL_DETENT : 'auto']}
       cornerRadius={CORNER_RADIUS}
       maxContentWidth={MAX_WIDTH}
+      maxContentHeight={height * TALL_DETENT}
       scrollableRef={scrollViewRef}
       accessibilityOptions={{ paneTitle: title }}
       style={isTall ? { flex: 1 } : { flexShrink: 1 }}
@@ -57,7 +61,7 @@ export function Sheet({
           <View className="flex-row items-center gap-3">
             <BottomSheet.Title
               maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-              className="flex-1 font-bold text-2xl"
+              className={cn('flex-1 font-bold', isShortScreen ? 'text-xl' : 'text-2xl')}
             >
               {title}
             </BottomSheet.Title>
@@ -79,7 +83,10 @@ export function Sheet({
           {children}
         </ScrollView>
         {footer && (
-          <BottomSheet.Footer isSticky className="gap-2.5 bg-overlay px-4 pt-1 pb-4">
+          <BottomSheet.Footer
+            isSticky
+            className="gap-2.5 border-t border-separator bg-overlay px-4 pt-3 pb-4"
+          >
             {footer}
           </BottomSheet.Footer>
         )}

@@ -43,7 +43,7 @@ export function StatusView({ icon, tone, title, message, children }: StatusViewP
         </View>
       </View>
       <Heading className={cn('text-center', message === undefined && 'text-xl')}>{title}</Heading>
-      {message !== undefined && <Text className="max-w-84 text-center text-muted">{message}</Text>}
+      {message !== undefined && <Text className="max-w-76 text-center text-muted">{message}</Text>}
       {children}
     </View>
   );

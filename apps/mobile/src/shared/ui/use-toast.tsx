@@ -38,7 +38,7 @@ function Toast({ message, action, onHide }: ToastProps): ReactNode {
         action ? 'pointer-events-auto bottom-1 min-h-13.5 w-full' : 'pointer-events-none top-0',
       )}
     >
-      <Text role="alert" className="shrink grow py-3 font-semibold text-background">
+      <Text role="alert" className="shrink grow py-2.5 font-semibold text-background">
         {message}
       </Text>
       {action && (

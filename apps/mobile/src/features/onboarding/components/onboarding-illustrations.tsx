@@ -43,7 +43,7 @@ export function GenerateIllustration(): ReactNode {
 
   return (
     <View className="w-74 items-center gap-4">
-      <Text allowFontScaling={false} className="text-center text-hero-muted">
+      <Text allowFontScaling={false} className="px-3 text-center text-hero-muted">
         {t('onboarding.generate.exampleSpeech')}
       </Text>
       <View className="size-11 items-center justify-center rounded-full bg-hero-accent">
@@ -60,7 +60,7 @@ export function GenerateIllustration(): ReactNode {
 
 export function ShareIllustration(): ReactNode {
   return (
-    <View className="h-52 w-76">
+    <View className="h-52 w-72">
       <PostSketch lineWidths={[100, 92, 96, 88, 50]} className="w-42 -rotate-7">
         <Icon name="logo-linkedin" size={30} className="text-hero-linkedin" />
       </PostSketch>

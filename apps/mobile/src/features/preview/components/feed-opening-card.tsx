@@ -23,12 +23,14 @@ export function FeedOpeningCard({ postText }: { postText: string }): ReactNode {
             <Text className="text-xs text-muted">{t('preview.feed.time')}</Text>
           </View>
         </View>
-        <Text className="text-sm">
-          {text}
+        <View>
+          <Text className="text-sm">{text}</Text>
           {isTruncated && (
-            <Text className="font-semibold text-sm text-muted">{` ${t('preview.feed.more')}`}</Text>
+            <Text className="self-end font-semibold text-sm text-muted">
+              {t('preview.feed.more')}
+            </Text>
           )}
-        </Text>
+        </View>
       </View>
       <Text className="text-xs text-muted">{t('preview.feed.caption')}</Text>
     </View>

@@ -10,6 +10,7 @@ import { ShareButtons } from '@/features/sharing/components/share-buttons';
 import { TooLongSheet } from '@/features/sharing/components/too-long-sheet';
 import { useSharing } from '@/features/sharing/hooks/use-sharing';
 import { isBlank } from '@/shared/text/lines';
+import { cn } from '@/shared/ui/cn';
 import { Icon, type IconName } from '@/shared/ui/icon';
 import { LIMITED_FONT_SCALE, Text } from '@/shared/ui/text';
 import { Touchable } from '@/shared/ui/touchable';
@@ -27,7 +28,11 @@ function ToolbarButton({ label, icon, isDisabled, onPress }: ToolbarButtonProps)
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      className="min-h-13.5 max-w-[34%] grow items-center gap-1 py-2.5"
+      // Only a label of several words can wrap when the toolbar runs out of width.
+      className={cn(
+        'min-h-13.5 grow items-center gap-1 px-0.5 py-2.5',
+        label.includes(' ') && 'shrink',
+      )}
       onPress={() => onPress()}
     >
       <Icon name={icon} size={22} />

@@ -2,16 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getOtherPlatform } from '@/features/post-settings/post-settings.model';
-import { useDeletePost } from '@/features/posts/hooks/use-delete-post';
 import type { Post } from '@/features/posts/post.model';
 import type { RevisionControls } from '@/features/revision/hooks/use-revision';
-import { goBack } from '@/shared/navigation/go-back';
 import { isBlank } from '@/shared/text/lines';
 import { DisclosureRow } from '@/shared/ui/disclosure-row';
 import { ActionRow, RowGroup } from '@/shared/ui/row-group';
 import { Text } from '@/shared/ui/text';
 import { TextButton } from '@/shared/ui/text-button';
 
+import { DeletePostRow } from './delete-post-row';
 import { FeedOpeningCard } from './feed-opening-card';
 
 interface PostDetailsProps {
@@ -22,13 +21,7 @@ interface PostDetailsProps {
 
 export function PostDetails({ post, revision, onEditTranscript }: PostDetailsProps): ReactNode {
   const { t } = useTranslation();
-  const deletePost = useDeletePost();
   const otherPlatform = getOtherPlatform(post.platform);
-
-  function handleDelete(): void {
-    goBack();
-    deletePost(post);
-  }
 
   return (
     <>
@@ -56,13 +49,7 @@ export function PostDetails({ post, revision, onEditTranscript }: PostDetailsPro
         />
       </RowGroup>
       <RowGroup>
-        <ActionRow
-          tone="danger"
-          icon="trash-outline"
-          trailingIcon={null}
-          label={t('preview.delete')}
-          onPress={handleDelete}
-        />
+        <DeletePostRow post={post} />
       </RowGroup>
     </>
   );

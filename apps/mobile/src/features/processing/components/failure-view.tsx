@@ -13,6 +13,7 @@ import type { IconName } from '@/shared/ui/icon';
 import { IconButton } from '@/shared/ui/icon-button';
 import { CONTENT_COLUMN_CLASS, Screen } from '@/shared/ui/screen';
 import { StatusView } from '@/shared/ui/status-view';
+import { TapGuard } from '@/shared/ui/tap-guard';
 
 const FAILURE_ICONS: Record<FailureReason, IconName> = {
   offline: 'cloud-offline-outline',
@@ -42,10 +43,10 @@ export function FailureView({ reason, onRetry }: FailureViewProps): ReactNode {
     </View>
   );
   const footer = (
-    <>
+    <TapGuard>
       <Button label={t('common.retry')} onPress={onRetry} />
       <Button variant="neutral" label={t('common.discard')} onPress={handleDiscard} />
-    </>
+    </TapGuard>
   );
 
   return (

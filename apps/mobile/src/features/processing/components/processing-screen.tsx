@@ -1,10 +1,7 @@
-import { type ReactNode, useEffect, useState } from 'react';
-
-import { useAppSelector } from '@/bootstrap/store-hooks';
-import { selectPendingRecording } from '@/features/recording/recording.slice';
-import { goHome } from '@/shared/navigation/go-back';
+import type { ReactNode } from 'react';
 
 import { useProcessing } from '../hooks/use-processing';
+import { useSubmissionGuard } from '../hooks/use-submission-guard';
 import { FailureView } from './failure-view';
 import { ProgressView } from './progress-view';
 
@@ -18,15 +15,5 @@ function ConfirmedProcessing(): ReactNode {
 }
 
 export function ProcessingScreen(): ReactNode {
-  const recording = useAppSelector(selectPendingRecording);
-  // A link to this route must not upload audio that the user has not chosen to use.
-  const [isConfirmed] = useState(recording !== null && recording.state !== 'recorded');
-
-  useEffect(() => {
-    if (!isConfirmed) {
-      goHome();
-    }
-  }, [isConfirmed]);
-
-  return isConfirmed && <ConfirmedProcessing />;
+  return useSubmissionGuard() && <ConfirmedProcessing />;
 }

@@ -15,6 +15,7 @@ import { FadeInView } from '@/shared/ui/fade-in-view';
 import { Icon } from '@/shared/ui/icon';
 import { PulseView } from '@/shared/ui/pulse-view';
 import { CONTENT_COLUMN_CLASS, Screen } from '@/shared/ui/screen';
+import { TapGuard } from '@/shared/ui/tap-guard';
 import { LIMITED_FONT_SCALE, Text } from '@/shared/ui/text';
 
 import { useIsPaused } from '../hooks/use-capture-progress';
@@ -89,7 +90,7 @@ export function CaptureView({ capture }: { capture: Capture }): ReactNode {
         className="bg-hero"
         contentClassName="justify-evenly"
         header={<CaptureHeader isPaused={isPaused} />}
-        footer={controls}
+        footer={<TapGuard>{controls}</TapGuard>}
       >
         <CaptureTimer capture={capture} />
         <View className="max-h-70 min-h-20 grow">

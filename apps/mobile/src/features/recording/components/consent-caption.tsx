@@ -9,7 +9,10 @@ export function ConsentCaption({ message }: { message: string }): ReactNode {
   return (
     <View className="flex-row items-center justify-center gap-1.5 py-1">
       <Icon name="lock-closed" size={14} className="text-muted" />
-      <Text maxFontSizeMultiplier={LIMITED_FONT_SCALE} className="shrink text-xs text-muted">
+      <Text
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        className="shrink text-center text-xs text-muted"
+      >
         {message}
       </Text>
     </View>

@@ -77,11 +77,11 @@ export function IdleView(props: IdleViewProps): ReactNode {
       <View className={cn('grow justify-center', isShortScreen ? 'gap-3' : 'gap-10')}>
         <RecordHeading title={t('record.title')} subtitle={t('record.subtitle')} />
         <View className="items-center gap-3">
-          {!isShortScreen && (
+          {!(isShortScreen && notice) && (
             <LevelBars
               heights={[23, 23, 40, 66, 100, 57, 80, 40, 23, 23]}
-              className="h-15 gap-2"
-              barClassName="w-3.5 bg-accent-soft"
+              className={cn('gap-2', isShortScreen ? 'h-12' : 'h-15')}
+              barClassName="min-h-3.5 w-3.5 bg-accent-soft"
             />
           )}
           <Text className="font-semibold text-muted tabular-nums">

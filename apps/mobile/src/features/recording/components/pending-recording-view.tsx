@@ -11,6 +11,7 @@ import { isOffline } from '@/shared/infra/network-status';
 import { Button } from '@/shared/ui/button';
 import { Notice } from '@/shared/ui/notice';
 import { Screen } from '@/shared/ui/screen';
+import { TapGuard } from '@/shared/ui/tap-guard';
 
 import type { Recording } from '../recording.model';
 import { uploadStarted } from '../recording.slice';
@@ -48,7 +49,7 @@ export function PendingRecordingView({ recording }: { recording: Recording }): R
   });
 
   const footer = (
-    <>
+    <TapGuard>
       {wasOffline ? (
         <Notice icon="cloud-offline-outline" message={t(`record.${mode}.offline`)} />
       ) : (
@@ -64,7 +65,7 @@ export function PendingRecordingView({ recording }: { recording: Recording }): R
         label={t('common.discard')}
         onPress={() => dispatch(discardRecording())}
       />
-    </>
+    </TapGuard>
   );
 
   return (

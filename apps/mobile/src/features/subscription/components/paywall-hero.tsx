@@ -19,7 +19,7 @@ export function PaywallHeader(): ReactNode {
   const isShortScreen = useIsShortScreen();
 
   return (
-    <View className="bg-hero pt-safe-offset-2">
+    <View className={cn('bg-hero pt-safe-offset-2', isShortScreen && 'rounded-b-3xl pb-2')}>
       {isFocused && <StatusBar style="light" />}
       <View className={cn(CONTENT_COLUMN_CLASS, 'flex-row items-center justify-between pb-2 pl-6')}>
         {isShortScreen ? (
@@ -43,23 +43,29 @@ export function PaywallHeader(): ReactNode {
   );
 }
 
-/** Left out on a short screen, where it would push the plans out of view. */
+export function BenefitList({ className }: { className?: string }): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <View className={cn('gap-2.5', className)}>
+      {t('paywall.benefits', { returnObjects: true }).map((benefit) => (
+        <View key={benefit} className="flex-row items-center gap-2">
+          <Icon name="checkmark-circle" className="text-hero-accent" />
+          <Text className="flex-1 font-medium text-hero-foreground">{benefit}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 export function PaywallHero(): ReactNode {
   const { t } = useTranslation();
 
-  if (useIsShortScreen()) {
-    return null;
-  }
   return (
     <View className="rounded-b-4xl bg-hero">
-      <View className={cn(CONTENT_COLUMN_CLASS, 'gap-2.5 px-6 pt-1 pb-6')}>
-        <Heading className="pb-1 text-4xl text-hero-foreground">{t('paywall.title')}</Heading>
-        {t('paywall.benefits', { returnObjects: true }).map((benefit) => (
-          <View key={benefit} className="flex-row items-center gap-2">
-            <Icon name="checkmark-circle" className="text-hero-accent" />
-            <Text className="flex-1 font-medium text-hero-foreground">{benefit}</Text>
-          </View>
-        ))}
+      <View className={cn(CONTENT_COLUMN_CLASS, 'gap-3.5 px-6 pt-1 pb-6')}>
+        <Heading className="text-4xl text-hero-foreground">{t('paywall.title')}</Heading>
+        <BenefitList />
       </View>
     </View>
   );

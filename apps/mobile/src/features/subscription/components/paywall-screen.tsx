@@ -6,10 +6,11 @@ import type { ProductId } from '@/core/ports/billing';
 import { cn } from '@/shared/ui/cn';
 import { CONTENT_COLUMN_CLASS } from '@/shared/ui/screen';
 import { StatusView } from '@/shared/ui/status-view';
+import { useIsShortScreen } from '@/shared/ui/use-is-short-screen';
 
 import { usePlans } from '../hooks/use-plans';
 import { PaywallFooter } from './paywall-footer';
-import { PaywallHeader, PaywallHero } from './paywall-hero';
+import { BenefitList, PaywallHeader, PaywallHero } from './paywall-hero';
 import { PlanList, PlanListSkeleton } from './plan-list';
 
 export function PaywallScreen(): ReactNode {
@@ -17,12 +18,14 @@ export function PaywallScreen(): ReactNode {
   const { status, plans, reloadPlans } = usePlans();
   const [selectedId, setSelectedId] = useState<ProductId>('weekly');
   const selectedPlan = plans.find((plan) => plan.id === selectedId) ?? plans[0];
+  // On a short screen the benefits follow the plans, which would otherwise be out of view.
+  const isShortScreen = useIsShortScreen();
 
   return (
     <View className="flex-1 bg-background">
       <PaywallHeader />
       <ScrollView bounces={false} contentContainerClassName="grow">
-        <PaywallHero />
+        {!isShortScreen && <PaywallHero />}
         <View className={cn(CONTENT_COLUMN_CLASS, 'grow pt-5 pb-2')}>
           {status === 'loading' && <PlanListSkeleton />}
           {status === 'unreachable' && (
@@ -36,6 +39,7 @@ export function PaywallScreen(): ReactNode {
           {selectedPlan && (
             <PlanList plans={plans} selectedId={selectedPlan.id} onSelect={setSelectedId} />
           )}
+          {isShortScreen && <BenefitList className="mt-2.5 rounded-card bg-hero p-4" />}
         </View>
       </ScrollView>
       <PaywallFooter plan={selectedPlan} onRetry={status === 'unreachable' ? reloadPlans : null} />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useAppSelector } from '@/bootstrap/store-hooks';
 import { type Plan, PRODUCT_IDS, type ProductId } from '@/core/ports/billing';
@@ -8,7 +8,7 @@ import { ChoiceGroup } from '@/shared/ui/choice-group';
 import { cn } from '@/shared/ui/cn';
 import { Icon } from '@/shared/ui/icon';
 import { PulseView } from '@/shared/ui/pulse-view';
-import { Text } from '@/shared/ui/text';
+import { LIMITED_FONT_SCALE, Text } from '@/shared/ui/text';
 
 import { selectActiveProductId } from '../subscription.slice';
 import { Badge } from './badge';
@@ -16,11 +16,12 @@ import { Badge } from './badge';
 function PlanCard({ plan, isSelected }: { plan: Plan; isSelected: boolean }): ReactNode {
   const { t } = useTranslation();
   const isCurrent = useAppSelector(selectActiveProductId) === plan.id;
+  const isTextLarge = useWindowDimensions().fontScale > LIMITED_FONT_SCALE;
 
   return (
     <View
       className={cn(
-        'min-h-18 flex-1 flex-row items-center gap-3 rounded-card border-2 px-4 py-2.5',
+        'min-h-18 flex-1 flex-row items-center gap-2.5 rounded-card border-2 px-3.5 py-2.5',
         isSelected ? 'border-accent bg-accent-soft' : 'border-surface bg-surface',
       )}
     >
@@ -32,13 +33,13 @@ function PlanCard({ plan, isSelected }: { plan: Plan; isSelected: boolean }): Re
       >
         {isSelected && <Icon name="checkmark" size={16} className="text-accent-foreground" />}
       </View>
-      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
-        <View className="min-w-27 flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
+      <View className={cn('flex-1', !isTextLarge && 'flex-row items-center justify-between gap-2')}>
+        <View className="shrink flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
           <Text className="font-bold text-lg">{t(`paywall.plans.${plan.id}.name`)}</Text>
           {plan.trialEligible && <Badge label={t('paywall.trialBadge')} />}
           {isCurrent && <Badge label={t('paywall.currentBadge')} />}
         </View>
-        <View className="max-w-full items-end">
+        <View className={cn(!isTextLarge && 'max-w-[62%] items-end')}>
           <Text className="font-bold text-lg">{plan.localizedPrice}</Text>
           <Text className="text-xs text-muted">{t(`paywall.plans.${plan.id}.period`)}</Text>
         </View>

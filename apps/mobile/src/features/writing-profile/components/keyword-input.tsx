@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FIELD_LIMITS } from '@/shared/api/field-limits';
+import { useUnmount } from '@/shared/hooks/use-unmount';
 import { IconButton } from '@/shared/ui/icon-button';
 import { Notice } from '@/shared/ui/notice';
 import { TextField } from '@/shared/ui/text-field';
@@ -21,12 +22,11 @@ export function KeywordInput({ keywords, onChange, onClose }: KeywordInputProps)
   const mergedKeywords = mergeKeywords(keywords, input);
   const error = findKeywordError(mergedKeywords);
 
-  const saveKeywords = useEffectEvent(() => {
+  useUnmount(() => {
     if (!error) {
       onChange(mergedKeywords);
     }
   });
-  useEffect(() => () => saveKeywords(), []);
 
   return (
     <>

@@ -108,5 +108,5 @@ export const history = {
   exportFailed: "We couldn't export your posts. Please try again.",
   deleteAll: 'Delete all',
   deleteAllTitle: 'Delete all posts?',
-  deleteAllMessage: "Every post, with its transcript and versions, goes. This can't be undone.",
+  deleteAllMessage: "Every post will be deleted, with its transcript and versions. This can't be undone.",
 } as const;
