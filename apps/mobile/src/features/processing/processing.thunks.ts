@@ -9,7 +9,7 @@ import {
   uploadStarted,
   uploadStopped,
 } from '@/features/recording/recording.slice';
-import { deleteAudioFile } from '@/features/recording/recording.thunks';
+import { deleteAudioFile, locateAudioFile } from '@/features/recording/recording.thunks';
 import { fetchGeneration, fetchTranscript } from '@/features/requests/api.thunks';
 import { cancelRequest, type RequestResult, runRequest } from '@/features/requests/requests.thunks';
 import { selectDefaultSettings } from '@/features/settings/preferences.slice';
@@ -19,7 +19,7 @@ const REQUEST_KEY = 'pending-recording';
 // An idea moves from audio to transcript to post. Each form is deleted only once the next one is
 // on disk, and a retry continues from the form that exists.
 
-/** The value is the new post's id, or null for silence. */
+/** The value is the new post's id, or null for silence or an evicted audio file. */
 export function processRecording(): AsyncAppThunk<RequestResult<string | null>> {
   return async (dispatch, getState) => {
     const recording = selectPendingRecording(getState());
@@ -35,6 +35,10 @@ export function processRecording(): AsyncAppThunk<RequestResult<string | null>> 
     if (result.status !== 'cancelled') {
       dispatch(uploadStopped());
     }
+    if (result.status === 'failed' && (await dispatch(isAudioEvicted()))) {
+      dispatch(recordingRemoved('evicted'));
+      return { status: 'success', value: null };
+    }
     return result;
   };
 }
@@ -43,6 +47,17 @@ export function cancelProcessing(): AppThunk {
   return (dispatch) => {
     dispatch(cancelRequest(REQUEST_KEY));
     dispatch(uploadStopped());
+  };
+}
+
+/** The OS can clear the cache directory while the app is suspended. */
+function isAudioEvicted(): AsyncAppThunk<boolean> {
+  return async (dispatch, getState) => {
+    const recording = selectPendingRecording(getState());
+    return (
+      recording?.state === 'recorded' &&
+      (await dispatch(locateAudioFile(recording.fileUri))) === null
+    );
   };
 }
 

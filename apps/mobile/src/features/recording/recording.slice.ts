@@ -7,31 +7,35 @@ type RecordingNotice = 'silence' | 'evicted';
 
 export interface RecordingSliceState {
   pending: Recording | null;
+  /** Whether the user has just asked to send the pending recording. Never persisted. */
+  isSubmitted: boolean;
   notice: RecordingNotice | null;
 }
 
-const initialState: RecordingSliceState = { pending: null, notice: null };
+const initialState: RecordingSliceState = { pending: null, isSubmitted: false, notice: null };
 
 export const recordingSlice = createSlice({
   name: 'recording',
   initialState,
   reducers: {
     recordingKept: (_state, action: PayloadAction<Recording>) => ({
+      ...initialState,
       pending: action.payload,
-      notice: null,
     }),
-    uploadStarted({ pending }) {
-      if (pending?.state === 'recorded') {
-        pending.state = 'uploading';
+    uploadStarted(state) {
+      state.isSubmitted = state.pending !== null;
+      if (state.pending?.state === 'recorded') {
+        state.pending.state = 'uploading';
       }
     },
-    uploadStopped({ pending }) {
-      if (pending?.state === 'uploading') {
-        pending.state = 'recorded';
+    uploadStopped(state) {
+      state.isSubmitted = false;
+      if (state.pending?.state === 'uploading') {
+        state.pending.state = 'recorded';
       }
     },
     recordingRemoved: (_state, action: PayloadAction<RecordingNotice | undefined>) => ({
-      pending: null,
+      ...initialState,
       notice: action.payload ?? null,
     }),
     noticeDismissed(state) {
@@ -39,6 +43,7 @@ export const recordingSlice = createSlice({
     },
   },
   selectors: {
+    selectIsSubmitted: (state) => state.isSubmitted,
     selectPendingRecording: (state) => state.pending,
     selectPendingTranscript: ({ pending }) =>
       pending?.state === 'transcribed' ? pending.transcript : null,
@@ -48,5 +53,9 @@ export const recordingSlice = createSlice({
 
 export const { recordingKept, uploadStarted, uploadStopped, recordingRemoved, noticeDismissed } =
   recordingSlice.actions;
-export const { selectPendingRecording, selectPendingTranscript, selectRecordingNotice } =
-  recordingSlice.selectors;
+export const {
+  selectIsSubmitted,
+  selectPendingRecording,
+  selectPendingTranscript,
+  selectRecordingNotice,
+} = recordingSlice.selectors;

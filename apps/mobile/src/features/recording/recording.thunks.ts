@@ -1,6 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 
 import type { AsyncAppThunk } from '@/bootstrap/store.types';
+import { selectPost } from '@/features/posts/posts.slice';
 import type { CapturedAudio } from '@/shared/infra/audio/capture';
 
 import { createWaveform } from './recording.model';
@@ -57,6 +58,12 @@ export function restorePendingRecording(): AsyncAppThunk {
   return async (dispatch, getState, { audioFileStore }) => {
     dispatch(uploadStopped());
     const recording = selectPendingRecording(getState());
+    if (recording && selectPost(getState(), recording.id)) {
+      // The process ended after the post was stored, but before the recording was removed.
+      dispatch(recordingRemoved());
+      await audioFileStore.deleteFilesExcept(null);
+      return;
+    }
     if (recording?.state !== 'recorded') {
       await audioFileStore.deleteFilesExcept(null);
       return;

@@ -28,7 +28,9 @@ export function runRequest<Value>(
 
     let result: RequestResult<Value>;
     try {
-      result = (await dispatch(checkAccess()))
+      const hasAccess = await dispatch(checkAccess());
+      controller.signal.throwIfAborted();
+      result = hasAccess
         ? { status: 'success', value: await task(controller.signal) }
         : { status: 'no-access' };
     } catch (error) {
