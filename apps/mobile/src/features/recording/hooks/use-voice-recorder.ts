@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { AppState } from 'react-native';
 
 import { useAppDispatch } from '@/bootstrap/store-hooks';
 import { checkAccess } from '@/features/subscription/subscription.thunks';
@@ -30,8 +31,8 @@ export function useVoiceRecorder(maxDurationMs: number): VoiceRecorder {
 
   async function captureAudio(): Promise<CapturedAudio | null> {
     const startedCapture = await startCapture();
-    // The microphone must not stay on behind a screen that the user opened while it started.
-    if (isFocused()) {
+    // The microphone must not stay on when the user left the screen or the app while it started.
+    if (isFocused() && AppState.currentState !== 'background') {
       setCapture(startedCapture);
       playHaptic('impact');
     } else {

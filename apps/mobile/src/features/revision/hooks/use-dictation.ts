@@ -66,8 +66,12 @@ export function useDictation({ onTranscript, onNoAccess }: DictationCallbacks): 
   }
 
   const [startDictation] = useSingleFlight(async () => {
+    let isDiscarded = false;
     const decision = new Promise<Decision>((resolve) => {
-      resolveDecisionRef.current = resolve;
+      resolveDecisionRef.current = (value) => {
+        isDiscarded = value === 'discard';
+        resolve(value);
+      };
     });
     setProblem(null);
     setPhase('recording');
@@ -80,7 +84,7 @@ export function useDictation({ onTranscript, onNoAccess }: DictationCallbacks): 
       await dispatch(deleteAudioFile(result.audio.fileUri));
     } else if (result.status === 'no-access') {
       onNoAccess();
-    } else if (result.status !== 'cancelled') {
+    } else if (result.status !== 'cancelled' && !isDiscarded) {
       setProblem(`record.notices.${result.status}`);
     }
     setPhase('idle');

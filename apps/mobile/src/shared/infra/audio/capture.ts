@@ -49,6 +49,7 @@ export class Capture {
     } catch (error) {
       // Android rejects the next prepareToRecordAsync() until stop() resets the recorder.
       await recorder.stop();
+      await setAudioMode('playback');
       throw error;
     }
     return new Capture(recorder);
