@@ -19,8 +19,8 @@ interface PostStorage {
   removeItem(): Promise<void>;
 }
 
-function getPostKey(post: Post): string {
-  return POST_KEY_PREFIX + post.id;
+function getPostKey(postId: string): string {
+  return POST_KEY_PREFIX + postId;
 }
 
 /** Removes unreadable rows too. */
@@ -33,35 +33,42 @@ export function removeAllPostRows(storage: KeyValueStorage): Promise<void> {
  * history, and Android could not read the row once it passed 2 MB.
  */
 export function createPostStorage(storage: KeyValueStorage, writeQueue: WriteQueue): PostStorage {
-  /** The posts that were read or written, compared by reference. No other row is ever removed. */
-  const storedPosts = new Map<string, Post>();
+  /**
+   * The posts that were read or written, compared by reference. No other row is ever removed. A
+   * batch that fails may have changed some of its rows, so those stay `unknown`.
+   */
+  const storedPosts = new Map<string, Post | 'unknown'>();
 
   async function readPosts(): Promise<PostsState> {
     const keys = await getKeysByPrefix(storage, POST_KEY_PREFIX);
+    const items: Post[] = [];
     for (const [, json] of keys.length > 0 ? await storage.multiGet(keys) : []) {
       const post = json === null ? null : parsePostRow(json);
       if (post) {
         storedPosts.set(post.id, post);
+        items.push(post);
       }
     }
-    const items = [...storedPosts.values()].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));
+    items.sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));
     return { items, unreadableCount: keys.length - items.length };
   }
 
   async function removeDeletedPosts(posts: Post[]): Promise<void> {
     const ids = new Set(posts.map((post) => post.id));
-    const deletedPosts = [...storedPosts.values()].filter((post) => !ids.has(post.id));
-    if (deletedPosts.length > 0) {
-      await storage.multiRemove(deletedPosts.map(getPostKey));
-      deletedPosts.forEach((post) => storedPosts.delete(post.id));
+    const deletedIds = [...storedPosts.keys()].filter((id) => !ids.has(id));
+    if (deletedIds.length > 0) {
+      deletedIds.forEach((id) => storedPosts.set(id, 'unknown'));
+      await storage.multiRemove(deletedIds.map(getPostKey));
+      deletedIds.forEach((id) => storedPosts.delete(id));
     }
   }
 
   async function writeChangedPosts(posts: Post[]): Promise<void> {
     const changedPosts = posts.filter((post) => storedPosts.get(post.id) !== post);
     if (changedPosts.length > 0) {
+      changedPosts.forEach((post) => storedPosts.set(post.id, 'unknown'));
       await storage.multiSet(
-        changedPosts.map((post) => [getPostKey(post), serializePostRow(post)]),
+        changedPosts.map((post) => [getPostKey(post.id), serializePostRow(post)]),
       );
       changedPosts.forEach((post) => storedPosts.set(post.id, post));
     }

@@ -73,12 +73,13 @@ function writeVersion(
 }
 
 function writeForOtherPlatform(post: Post, signal: AbortSignal): AsyncAppThunk<string> {
-  return async (dispatch) => {
+  return async (dispatch, _getState, { flushStorage }) => {
     const { transcript } = post;
     const settings = { ...post.settings, platform: getOtherPlatform(post.platform) };
     const generation = await dispatch(fetchGeneration({ transcript, settings }, signal));
     const id = nanoid();
     dispatch(postAdded(createPost({ id, transcript, settings }, generation)));
+    void flushStorage();
     return id;
   };
 }
