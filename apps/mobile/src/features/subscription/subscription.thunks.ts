@@ -44,7 +44,11 @@ export function watchEntitlement(): AppThunk<() => void> {
 }
 
 export function loadPlans(): AsyncAppThunk<Plan[]> {
-  return (_dispatch, _getState, { billing }) => billing.getPlans();
+  return (dispatch, _getState, { billing }) => {
+    // A stale cache would mark a lapsed plan as the current one, which cannot be bought.
+    void dispatch(refreshEntitlement());
+    return billing.getPlans();
+  };
 }
 
 export function purchasePlan(productId: ProductId): AsyncAppThunk<PurchaseResult['status']> {
