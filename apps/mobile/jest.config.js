@@ -1,5 +1,7 @@
-// Keeps Node's fetch, so that ky reaches the fake server on loopback.
+// Keeps Expo from replacing Node's fetch, which test/fakes/phone-fetch.ts uses as its transport.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+// A zone with an offset and daylight saving time, so that local days differ from UTC days.
+process.env.TZ = 'America/New_York';
 
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
@@ -9,9 +11,11 @@ const UNTRANSPILED_PACKAGES = [
   '@lodev09',
   '@reduxjs/toolkit',
   '@shopify/flash-list',
+  'fast-check',
   'heroui-native',
   'immer',
   'ky',
+  'pure-rand',
   'react-redux',
   'standard-navigation',
   'uniwind',
@@ -19,25 +23,31 @@ const UNTRANSPILED_PACKAGES = [
 
 const sharedConfig = {
   resolver: 'react-native-reanimated/jest/resolver',
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/fakes/stylesheet.ts',
+    '^@/(.*)$': '<rootDir>/src/$1',
+  },
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
 };
 
 module.exports = {
   // The first render in a worker transforms every screen.
   testTimeout: 120_000,
+  // On a busy machine, a worker can need more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 10_000,
   projects: [
     {
       ...sharedConfig,
       displayName: 'ios',
       preset: 'jest-expo/ios',
-      testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+      testMatch: ['<rootDir>/**/*.test.ts?(x)', '!**/*.android.test.*'],
     },
     {
       ...sharedConfig,
       displayName: 'android',
       preset: 'jest-expo/android',
-      testMatch: ['<rootDir>/test/**/*.test.tsx'],
+      testMatch: ['<rootDir>/test/{acceptance,platform}/*.test.ts?(x)', '!**/*.ios.test.*'],
     },
   ],
 };

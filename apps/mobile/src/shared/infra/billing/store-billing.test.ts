@@ -2,10 +2,6 @@ import { Platform } from 'react-native';
 
 import { createStoreBilling } from './store-billing';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-
 describe('createStoreBilling', () => {
   it.each([
     ['ios', 'AppStoreBilling'],

@@ -1,0 +1,2 @@
+// Jest compiles no CSS, so class names stay plain props.
+export default {};
