@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 
 import { test } from './support/app-driver';
-import { createHistory, POST_TEXT } from './support/sample-posts';
+import { createHistory, createPost } from './support/sample-posts';
 
 test('the counter turns red over the limit', async ({ app, page }) => {
   // Given
@@ -19,9 +19,11 @@ test('the counter turns red over the limit', async ({ app, page }) => {
 
 test('"Shorter" shortens the post and keeps an edit', async ({ app, page }) => {
   // Given
-  await app.openPost();
+  await app.openRoute('/');
+  await app.recordIdea();
+  await app.tapButton('Use recording');
   await app.tapButton('Edit');
-  const editedText = `Aoife was right. ${POST_TEXT}`;
+  const editedText = `Aoife was right. ${await page.getByRole('textbox').inputValue()}`;
   await page.getByRole('textbox').fill(editedText);
   await app.tapButton('Done');
 
@@ -126,4 +128,32 @@ test('the export holds every post', async ({ app, page }) => {
   // Then
   const exportedText = await readFile(await (await download).path(), 'utf8');
   expect(posts.filter((post) => !exportedText.includes(post.text))).toEqual([]);
+});
+
+test('the versions sheet scrolls to the oldest of ten versions', async ({ app }) => {
+  // Given
+  const previousVersions = Array.from({ length: 10 }, (_, index) =>
+    createPost({ version: 10 - index, text: `Draft ${10 - index}` }),
+  );
+  await app.openPost({ version: 11, previousVersions });
+
+  // When
+  await app.tapButton('Version 11');
+  await app.tapButton('Restore version 1');
+
+  // Then
+  await expect(app.getPostText()).toHaveText('Draft 1');
+});
+
+test('the settings sheet scrolls to the last language', async ({ app, page }) => {
+  // Given
+  await app.openPost();
+  await app.tapButton('Change settings');
+
+  // When
+  await app.tapButton('Language, Match speech');
+  await page.getByRole('radio', { name: 'Vietnamese' }).click();
+
+  // Then
+  await expect(app.getButton('Language, Vietnamese')).toBeVisible();
 });

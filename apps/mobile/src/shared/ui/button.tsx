@@ -4,7 +4,7 @@ import { tv, type VariantProps } from 'tailwind-variants';
 
 import { Icon, type IconName } from './icon';
 import { Spinner } from './spinner';
-import { Text } from './text';
+import { REDUCED_FONT_SCALE, Text } from './text';
 
 const getButtonClasses = tv({
   slots: {
@@ -61,7 +61,10 @@ export function Button({
     >
       {isLoading && <Spinner colorClassName={classes.spinner()} />}
       {icon && !isLoading && <Icon name={icon} size={18} className={classes.content()} />}
-      <Text className={classes.content({ className: 'shrink text-center font-bold' })}>
+      <Text
+        maxFontSizeMultiplier={REDUCED_FONT_SCALE}
+        className={classes.content({ className: 'shrink text-center font-bold' })}
+      >
         {label}
       </Text>
     </HeroButton>

@@ -7,7 +7,7 @@ import { cn } from './cn';
 import { FadeInView } from './fade-in-view';
 import { Icon, type IconName } from './icon';
 import { IconButton } from './icon-button';
-import { Text } from './text';
+import { REDUCED_FONT_SCALE, Text } from './text';
 import { TextButton } from './text-button';
 import { type Tone, TONE_CLASSES } from './tone';
 
@@ -34,7 +34,11 @@ export function Notice({
   return (
     <FadeInView className={cn('flex-row items-center gap-2.5 rounded-2xl px-3.5', background)}>
       <Icon name={icon} className={content} />
-      <Text role="alert" className={cn('flex-1 py-3 font-semibold text-sm', content)}>
+      <Text
+        maxFontSizeMultiplier={REDUCED_FONT_SCALE}
+        role="alert"
+        className={cn('flex-1 py-3 font-semibold text-sm', content)}
+      >
         {message}
       </Text>
       {action && (

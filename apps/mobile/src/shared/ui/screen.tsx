@@ -14,6 +14,8 @@ interface ScreenProps {
   header?: ReactNode;
   /** Stays at the bottom while the content scrolls. */
   footer?: ReactNode;
+  /** A new value returns the content to its top. */
+  scrollKey?: number;
   className?: string;
   contentClassName?: string;
   children: ReactNode;
@@ -22,6 +24,7 @@ interface ScreenProps {
 export function Screen({
   header,
   footer,
+  scrollKey,
   className,
   contentClassName,
   children,
@@ -30,6 +33,7 @@ export function Screen({
     <View className={cn('flex-1 bg-background', className)}>
       {header}
       <KeyboardAwareScrollView
+        key={scrollKey}
         alwaysBounceVertical={false}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"

@@ -5,7 +5,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { cn } from './cn';
 import { IconButton } from './icon-button';
-import { LIMITED_FONT_SCALE, MAX_FONT_SCALE } from './text';
+import { REDUCED_FONT_SCALE, MAX_FONT_SCALE } from './text';
 import { useIsShortScreen } from './use-is-short-screen';
 import type { SheetController } from './use-sheet';
 
@@ -43,6 +43,26 @@ export function Sheet({
   if (!isOpen) {
     return null;
   }
+
+  const titleBar = (
+    <View className="gap-2 px-4 pt-6 pb-1">
+      <View className="flex-row items-center gap-3">
+        <BottomSheet.Title
+          maxFontSizeMultiplier={REDUCED_FONT_SCALE}
+          className={cn('flex-1 font-bold', isShortScreen ? 'text-xl' : 'text-2xl')}
+        >
+          {title}
+        </BottomSheet.Title>
+        <IconButton label={t('common.close')} icon="close" iconSize={20} onPress={close} />
+      </View>
+      {header}
+    </View>
+  );
+  const footerBar = footer ? (
+    <View className="border-t border-separator bg-overlay px-4 pt-3 pb-4">{footer}</View>
+  ) : undefined;
+
+  // BottomSheet.Content is not used: its inner view cannot shrink, so long content would not scroll.
   return (
     <BottomSheet
       ref={nativeRef}
@@ -54,43 +74,23 @@ export function Sheet({
       scrollableRef={scrollViewRef}
       accessibilityOptions={{ paneTitle: title }}
       style={isTall ? { flex: 1 } : { flexShrink: 1 }}
+      header={titleBar}
+      footer={footerBar}
       onDidDismiss={handleDismiss}
     >
-      <BottomSheet.Content className={cn('px-0 pb-0', isTall ? 'flex-1' : 'shrink')}>
-        <BottomSheet.Header isSticky className="gap-2 px-4 pt-6">
-          <View className="flex-row items-center gap-3">
-            <BottomSheet.Title
-              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-              className={cn('flex-1 font-bold', isShortScreen ? 'text-xl' : 'text-2xl')}
-            >
-              {title}
-            </BottomSheet.Title>
-            <IconButton label={t('common.close')} icon="close" iconSize={20} onPress={close} />
-          </View>
-          {header}
-        </BottomSheet.Header>
-        <ScrollView
-          ref={scrollViewRef}
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-3 px-4 pb-4"
-        >
-          {description !== undefined && (
-            <BottomSheet.Description maxFontSizeMultiplier={MAX_FONT_SCALE} className="pb-1">
-              {description}
-            </BottomSheet.Description>
-          )}
-          {children}
-        </ScrollView>
-        {footer && (
-          <BottomSheet.Footer
-            isSticky
-            className="gap-2.5 border-t border-separator bg-overlay px-4 pt-3 pb-4"
-          >
-            {footer}
-          </BottomSheet.Footer>
+      <ScrollView
+        ref={scrollViewRef}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-3 px-4 pb-4"
+      >
+        {description !== undefined && (
+          <BottomSheet.Description maxFontSizeMultiplier={MAX_FONT_SCALE} className="pb-1">
+            {description}
+          </BottomSheet.Description>
         )}
-      </BottomSheet.Content>
+        {children}
+      </ScrollView>
     </BottomSheet>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { cn } from './cn';
-import { Text } from './text';
+import { REDUCED_FONT_SCALE, Text } from './text';
 import { Touchable } from './touchable';
 
 interface TextButtonProps {
@@ -25,7 +25,12 @@ export function TextButton({
       className={cn('justify-center', className)}
       onPress={() => onPress()}
     >
-      <Text className={cn('font-bold text-sm text-accent', textClassName)}>{label}</Text>
+      <Text
+        maxFontSizeMultiplier={REDUCED_FONT_SCALE}
+        className={cn('font-bold text-sm text-accent', textClassName)}
+      >
+        {label}
+      </Text>
     </Touchable>
   );
 }

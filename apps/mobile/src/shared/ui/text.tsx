@@ -4,7 +4,9 @@ import { Text as NativeText, type TextProps } from 'react-native';
 import { cn } from './cn';
 
 export const MAX_FONT_SCALE = 2;
-/** For text that is already large, or that sits in a control of fixed width. */
+/** For headings, and for the buttons and notices that share a footer of limited height. */
+export const REDUCED_FONT_SCALE = 1.6;
+/** For text in a control of fixed width. */
 export const LIMITED_FONT_SCALE = 1.3;
 
 export function Text({ className, ...props }: TextProps): ReactNode {
@@ -21,7 +23,7 @@ export function Heading({ className, ...props }: TextProps): ReactNode {
   return (
     <Text
       role="heading"
-      maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+      maxFontSizeMultiplier={REDUCED_FONT_SCALE}
       className={cn('font-bold text-2xl', className)}
       {...props}
     />

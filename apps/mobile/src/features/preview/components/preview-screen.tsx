@@ -58,7 +58,7 @@ export function PreviewScreen({ post }: { post: Post }): ReactNode {
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={footer} scrollKey={post.version}>
       <Stack.Screen options={{ title: t('preview.title'), headerRight: () => <HistoryButton /> }} />
       <UnverifiedNotices post={post} />
       <PostCard post={post} isRevising={revision.isRevising} onEdit={editText} />

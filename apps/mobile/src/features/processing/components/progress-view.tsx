@@ -16,7 +16,7 @@ import { LevelBars } from '@/shared/ui/level-bars';
 import { PulseView } from '@/shared/ui/pulse-view';
 import { Screen, StatusBarSpacer } from '@/shared/ui/screen';
 import { Spinner } from '@/shared/ui/spinner';
-import { Text } from '@/shared/ui/text';
+import { REDUCED_FONT_SCALE, Text } from '@/shared/ui/text';
 import { useIsShortScreen } from '@/shared/ui/use-is-short-screen';
 
 import { cancelProcessing } from '../processing.thunks';
@@ -79,7 +79,10 @@ function StepRow({ label, status }: StepRowProps): ReactNode {
           <Icon name="checkmark" size={18} className="text-accent-foreground" />
         )}
       </View>
-      <Text className={cn('flex-1 font-bold text-xl', status !== 'active' && 'text-muted')}>
+      <Text
+        maxFontSizeMultiplier={REDUCED_FONT_SCALE}
+        className={cn('flex-1 font-bold text-xl', status !== 'active' && 'text-muted')}
+      >
         {label}
       </Text>
     </View>

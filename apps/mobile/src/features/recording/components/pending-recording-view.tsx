@@ -72,15 +72,12 @@ export function PendingRecordingView({ recording }: { recording: Recording }): R
     <Screen
       header={<RecordHeader hasHistoryButton />}
       footer={footer}
-      contentClassName="justify-center gap-5"
+      contentClassName="justify-center gap-5 pt-5"
     >
       <RecordHeading title={t(`record.${mode}.title`)} subtitle={t(`record.${mode}.subtitle`)} />
-      {recording.state === 'transcribed' ? (
-        <TranscriptCard transcript={recording.transcript} />
-      ) : (
-        <PlaybackCard recording={recording} />
-      )}
+      {recording.state !== 'transcribed' && <PlaybackCard recording={recording} />}
       <PlatformChip />
+      {recording.state === 'transcribed' && <TranscriptCard transcript={recording.transcript} />}
     </Screen>
   );
 }

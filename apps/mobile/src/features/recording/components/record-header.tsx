@@ -7,7 +7,7 @@ import { cn } from '@/shared/ui/cn';
 import { IconButton } from '@/shared/ui/icon-button';
 import { Logo } from '@/shared/ui/logo';
 import { CONTENT_COLUMN_CLASS } from '@/shared/ui/screen';
-import { Heading } from '@/shared/ui/text';
+import { Heading, LIMITED_FONT_SCALE } from '@/shared/ui/text';
 
 export function RecordHeader({ hasHistoryButton }: { hasHistoryButton: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -15,7 +15,9 @@ export function RecordHeader({ hasHistoryButton }: { hasHistoryButton: boolean }
   return (
     <View className={cn(CONTENT_COLUMN_CLASS, 'flex-row items-center gap-2 pt-safe-offset-2')}>
       <Logo size={32} />
-      <Heading className="flex-1 text-xl">{t('common.appName')}</Heading>
+      <Heading maxFontSizeMultiplier={LIMITED_FONT_SCALE} className="flex-1 text-xl">
+        {t('common.appName')}
+      </Heading>
       {hasHistoryButton && (
         <IconButton
           label={t('history.title')}

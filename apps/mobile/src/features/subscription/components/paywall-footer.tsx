@@ -8,7 +8,7 @@ import type { Plan } from '@/core/ports/billing';
 import { Button } from '@/shared/ui/button';
 import { Notice } from '@/shared/ui/notice';
 import { ScreenFooter } from '@/shared/ui/screen';
-import { Text } from '@/shared/ui/text';
+import { REDUCED_FONT_SCALE, Text } from '@/shared/ui/text';
 import { TextButton } from '@/shared/ui/text-button';
 
 import { useCheckout } from '../hooks/use-checkout';
@@ -22,10 +22,12 @@ function RenewalTerms({ plan }: { plan: Plan }): ReactNode {
 
   return (
     <View className="pt-1">
-      <Text className="text-center font-bold text-xs">
+      <Text maxFontSizeMultiplier={REDUCED_FONT_SCALE} className="text-center font-bold text-xs">
         {t(plan.trialEligible ? 'paywall.trialTerms' : 'paywall.paidTerms', values)}
       </Text>
-      <Text className="text-center text-xs text-muted">{t('paywall.renewalTerms')}</Text>
+      <Text maxFontSizeMultiplier={REDUCED_FONT_SCALE} className="text-center text-xs text-muted">
+        {t('paywall.renewalTerms')}
+      </Text>
     </View>
   );
 }

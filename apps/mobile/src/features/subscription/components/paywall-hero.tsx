@@ -10,7 +10,7 @@ import { Icon } from '@/shared/ui/icon';
 import { IconButton } from '@/shared/ui/icon-button';
 import { LevelBars } from '@/shared/ui/level-bars';
 import { CONTENT_COLUMN_CLASS } from '@/shared/ui/screen';
-import { Heading, Text } from '@/shared/ui/text';
+import { Heading, LIMITED_FONT_SCALE, Text } from '@/shared/ui/text';
 import { useIsShortScreen } from '@/shared/ui/use-is-short-screen';
 
 export function PaywallHeader(): ReactNode {
@@ -23,7 +23,12 @@ export function PaywallHeader(): ReactNode {
       {isFocused && <StatusBar style="light" />}
       <View className={cn(CONTENT_COLUMN_CLASS, 'flex-row items-center justify-between pb-2 pl-6')}>
         {isShortScreen ? (
-          <Heading className="flex-1 text-xl text-hero-foreground">{t('paywall.title')}</Heading>
+          <Heading
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            className="flex-1 text-xl text-hero-foreground"
+          >
+            {t('paywall.title')}
+          </Heading>
         ) : (
           <LevelBars
             heights={[35, 85, 55, 100, 45]}
