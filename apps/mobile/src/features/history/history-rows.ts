@@ -2,7 +2,7 @@ import type { Post } from '@/features/posts/post.model';
 
 const DAYS_IN_WEEK = 7;
 
-export type DateGroup = 'today' | 'yesterday' | 'week' | 'month' | 'monthWithYear';
+type DateGroup = 'today' | 'yesterday' | 'week' | 'month' | 'monthWithYear';
 
 /** A heading row holds the first post of its group. */
 export interface HistoryRow {
