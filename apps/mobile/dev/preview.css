@@ -43,6 +43,12 @@ textarea {
 }
 
 /* Focusing a control in a sheet that is still opening would scroll the sheet out of position. */
-div:not(#root):has(> [data-vaul-drawer]) {
+[data-vaul-detached-wrapper] {
   overflow: clip !important;
+}
+
+/* A covered screen keeps its layout on a phone. Without one, FlashList would render every row. */
+div[inert][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
 }

@@ -1,33 +1,32 @@
-import { PLATFORMS } from '@/features/post-settings/post-settings.model';
-
 import type { Post } from './post.model';
 
 /** Each row carries its own version, because rows are written one at a time. */
 const SCHEMA_VERSION = 1;
-const STRING_FIELDS = ['id', 'transcript', 'text', 'status', 'createdAt', 'updatedAt'];
-
-type OptionalField = 'previousVersions' | 'unverifiedValues';
-type StoredPost = Omit<Post, OptionalField> & Partial<Pick<Post, OptionalField>>;
 
 function isRecord(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;
 }
 
-function hasPlatform(value: unknown): boolean {
-  return isRecord(value) && PLATFORMS.some((platform) => platform === value.platform);
+function isPlatform(value: unknown): boolean {
+  return value === 'linkedin' || value === 'x';
 }
 
-function isStoredPost(value: unknown): value is StoredPost {
+function isPost(value: Partial<Record<keyof Post, unknown>>): value is Post {
   return (
-    isRecord(value) &&
-    STRING_FIELDS.every((field) => typeof value[field] === 'string') &&
-    !Number.isNaN(Date.parse(String(value.createdAt))) &&
+    typeof value.id === 'string' &&
+    typeof value.transcript === 'string' &&
+    typeof value.text === 'string' &&
+    typeof value.status === 'string' &&
     typeof value.version === 'number' &&
-    hasPlatform(value) &&
-    hasPlatform(value.settings) &&
-    [value.sharedTo, value.previousVersions ?? [], value.unverifiedValues ?? []].every(
-      Array.isArray,
-    )
+    typeof value.updatedAt === 'string' &&
+    typeof value.createdAt === 'string' &&
+    !Number.isNaN(Date.parse(value.createdAt)) &&
+    isPlatform(value.platform) &&
+    isRecord(value.settings) &&
+    isPlatform(value.settings.platform) &&
+    Array.isArray(value.sharedTo) &&
+    Array.isArray(value.previousVersions) &&
+    Array.isArray(value.unverifiedValues)
   );
 }
 
@@ -43,13 +42,11 @@ export function parsePostRow(json: string): Post | null {
   } catch {
     return null;
   }
-  if (!isRecord(row) || row.schemaVersion !== SCHEMA_VERSION || !isStoredPost(row.post)) {
+  if (!isRecord(row) || row.schemaVersion !== SCHEMA_VERSION || !isRecord(row.post)) {
     return null;
   }
-  const { previousVersions, unverifiedValues } = row.post;
-  return {
-    ...row.post,
-    previousVersions: previousVersions ?? [],
-    unverifiedValues: unverifiedValues ?? [],
-  };
+  // These two fields are optional in a row.
+  row.post.previousVersions ??= [];
+  row.post.unverifiedValues ??= [];
+  return isPost(row.post) ? row.post : null;
 }

@@ -13,7 +13,7 @@ import { buildHistoryRows, type HistoryRow } from '../history-rows';
 import { PostListItem } from './post-list-item';
 
 // FlashList lays out every item that it is given, so the list grows as it is scrolled.
-const PAGE_SIZE = 200;
+const PAGE_SIZE = 100;
 
 function GroupHeading({ group, post }: HistoryRow): ReactNode {
   const { t } = useTranslation();
