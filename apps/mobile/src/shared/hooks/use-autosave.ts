@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useAppStateChange } from './use-app-state-change';
+import { useUnmount } from './use-unmount';
 
 const AUTOSAVE_INTERVAL_MS = 1000;
 
@@ -36,8 +37,7 @@ export function useAutosave(initialText: string, onSave: (text: string) => void)
     setIsDirty(true);
   }
 
-  const handleUnmount = useEffectEvent(saveText);
-  useEffect(() => () => handleUnmount(), []);
+  useUnmount(saveText);
   useAppStateChange(saveText);
 
   return { text, isDirty, changeText, saveText };

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useOpenSystemSettings } from '@/features/recording/hooks/use-open-system-settings';
 import { FIELD_LIMITS } from '@/shared/api/field-limits';
+import { truncateText } from '@/shared/text/truncate-text';
 import { Button } from '@/shared/ui/button';
 import { ChipButton } from '@/shared/ui/chip';
 import { IconButton } from '@/shared/ui/icon-button';
@@ -97,7 +98,14 @@ export function InstructionForm({
       )}
       {problem && <ProblemNotice problem={problem} />}
       {isTooLong && (
-        <Notice tone="danger" message={t('revision.instructionTooLong', { limit: MAX_LENGTH })} />
+        <Notice
+          tone="danger"
+          message={t('revision.instructionTooLong', { limit: MAX_LENGTH })}
+          action={{
+            label: t('revision.trimInstruction'),
+            onPress: () => onChange(truncateText(instruction, MAX_LENGTH)),
+          }}
+        />
       )}
       <Button
         label={t('revision.regenerate')}

@@ -41,6 +41,7 @@ export const revision = {
   instructionLabel: 'Instruction',
   instructionPlaceholder: 'Type it, or say it',
   instructionTooLong: 'Keep it to {{limit}} characters.',
+  trimInstruction: 'Trim',
   presets: {
     shorter: { label: 'Shorter', instruction: 'Make it shorter.' },
     strongerOpening: { label: 'Stronger opening', instruction: 'Give it a stronger opening.' },
@@ -108,5 +109,6 @@ export const history = {
   exportFailed: "We couldn't export your posts. Please try again.",
   deleteAll: 'Delete all',
   deleteAllTitle: 'Delete all posts?',
-  deleteAllMessage: "Every post will be deleted, with its transcript and versions. This can't be undone.",
+  deleteAllMessage:
+    "Every post will be deleted, with its transcript and versions. This can't be undone.",
 } as const;
