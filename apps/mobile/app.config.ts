@@ -2,6 +2,13 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.utterpost';
 
+export const SPLASH_SCREEN = {
+  image: './assets/splash-icon.png',
+  imageWidth: 112,
+  backgroundColor: '#ffffff',
+  dark: { image: './assets/splash-icon.png', backgroundColor: '#101311' },
+};
+
 const config: ExpoConfig = {
   name: 'Utterpost',
   slug: 'utterpost',
@@ -39,7 +46,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     [
       'expo-audio',
       {
@@ -48,15 +55,7 @@ const config: ExpoConfig = {
         enableBackgroundPlayback: false,
       },
     ],
-    [
-      'expo-splash-screen',
-      {
-        image: './assets/splash-icon.png',
-        imageWidth: 112,
-        backgroundColor: '#ffffff',
-        dark: { image: './assets/splash-icon.png', backgroundColor: '#101311' },
-      },
-    ],
+    ['expo-splash-screen', SPLASH_SCREEN],
     './plugins/with-async-storage-size',
     './plugins/with-data-extraction-rules',
   ],
