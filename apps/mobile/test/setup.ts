@@ -7,7 +7,7 @@ jest.mock('@lodev09/react-native-true-sheet', () =>
   jest.requireActual('@lodev09/react-native-true-sheet/mock'),
 );
 jest.mock('@lodev09/react-native-true-sheet/reanimated', () =>
-  jest.requireActual('./fakes/true-sheet'),
+  jest.requireActual('@lodev09/react-native-true-sheet/reanimated/mock'),
 );
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

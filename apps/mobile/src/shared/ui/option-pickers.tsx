@@ -28,7 +28,7 @@ export function ChipPicker<Value extends string>({
         renderOption={(option, isSelected) => (
           <Chip
             label={getLabel(option)}
-            className={cn(isSelected && 'bg-accent')}
+            className={isSelected ? 'bg-accent' : 'bg-default'}
             contentClassName={cn(isSelected && 'text-accent-foreground')}
           />
         )}

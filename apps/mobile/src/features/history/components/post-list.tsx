@@ -14,6 +14,8 @@ import { PostListItem } from './post-list-item';
 
 // FlashList lays out every item that it is given, so the list grows as it is scrolled.
 const PAGE_SIZE = 100;
+// About three rows. A swipeable row is costly to mount, which delays the opening of History.
+const DRAW_DISTANCE = 200;
 
 function GroupHeading({ group, post }: HistoryRow): ReactNode {
   const { t } = useTranslation();
@@ -48,6 +50,7 @@ export function PostList({ posts }: { posts: Post[] }): ReactNode {
   return (
     <FlashList
       data={rows}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderRow}
       keyExtractor={(row) => `${row.type}:${row.post.id}`}
       getItemType={(row) => row.type}

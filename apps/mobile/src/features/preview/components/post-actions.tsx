@@ -4,6 +4,7 @@ import { Platform, View } from 'react-native';
 
 import type { Post } from '@/features/posts/post.model';
 import { RegenerateSheet } from '@/features/revision/components/regenerate-sheet';
+import { RevisionStatus } from '@/features/revision/components/revision-status';
 import { SettingsSheet } from '@/features/revision/components/settings-sheet';
 import type { RevisionControls } from '@/features/revision/hooks/use-revision';
 import { ShareButtons } from '@/features/sharing/components/share-buttons';
@@ -61,7 +62,13 @@ export function PostActions({ post, revision, onEdit }: PostActionsProps): React
   const isSharingDisabled = isRevising || isBlank(post.text);
 
   return (
-    <View className="border-t border-separator">
+    <View
+      className={cn(
+        '-mt-1 border-t border-separator',
+        (isRevising || revision.failure) && 'pt-2.5',
+      )}
+    >
+      <RevisionStatus controls={revision} />
       <View className="flex-row pb-1">
         <ToolbarButton
           label={t('preview.edit')}

@@ -3,7 +3,6 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Post } from '@/features/posts/post.model';
-import { RevisionStatus } from '@/features/revision/components/revision-status';
 import { useRevision } from '@/features/revision/hooks/use-revision';
 import { HeaderButton } from '@/shared/ui/header-button';
 import { Screen } from '@/shared/ui/screen';
@@ -50,15 +49,11 @@ export function PreviewScreen({ post }: { post: Post }): ReactNode {
     );
   }
 
-  const footer = (
-    <>
-      <RevisionStatus controls={revision} />
-      <PostActions post={post} revision={revision} onEdit={editText} />
-    </>
-  );
-
   return (
-    <Screen footer={footer} scrollKey={post.version}>
+    <Screen
+      footer={<PostActions post={post} revision={revision} onEdit={editText} />}
+      scrollKey={post.version}
+    >
       <Stack.Screen options={{ title: t('preview.title'), headerRight: () => <HistoryButton /> }} />
       <UnverifiedNotices post={post} />
       <PostCard post={post} isRevising={revision.isRevising} onEdit={editText} />

@@ -22,6 +22,15 @@ const BARS = [
   { age: 7, maxHeight: 34 },
 ];
 
+/** How much of a level remains after each poll, so that the gaps between words stay shallow. */
+const DECAY_FACTORS = [1, 0.75, 0.5, 0.25];
+
+function getDecayedLevel(levels: number[], age: number): number {
+  return Math.max(
+    ...DECAY_FACTORS.map((factor, index) => factor * (levels.at(-1 - age - index) ?? 0)),
+  );
+}
+
 function MeterBar({ height, className }: { height: number; className: string }): ReactNode {
   const style = useAnimatedStyle(() => ({
     height: withTiming<`${number}%`>(`${height}%`, { duration: TRANSITION_MS }),
@@ -47,7 +56,7 @@ export function LevelMeter({ capture, className, barClassName }: LevelMeterProps
       {BARS.map(({ age, maxHeight }) => (
         <MeterBar
           key={age}
-          height={Math.round((levels.at(-1 - age) ?? 0) * maxHeight)}
+          height={Math.round(getDecayedLevel(levels, age) * maxHeight)}
           className={barClassName}
         />
       ))}

@@ -6,7 +6,7 @@ import { Text } from '@/shared/ui/text';
 
 export function Badge({ label, className }: { label: string; className?: string }): ReactNode {
   return (
-    <View className={cn('max-w-full rounded-2xl bg-hero-accent px-2.5 py-0.75', className)}>
+    <View className={cn('max-w-full rounded-2xl bg-hero-accent px-2 py-0.75', className)}>
       <Text className="font-bold text-xs text-hero">{label}</Text>
     </View>
   );

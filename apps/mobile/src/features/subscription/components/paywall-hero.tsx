@@ -44,15 +44,23 @@ export function PaywallHeader(): ReactNode {
           onPress={goBack}
         />
       </View>
+      {isShortScreen && (
+        <Text
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          className={cn(CONTENT_COLUMN_CLASS, 'px-6 pb-1.5 text-sm text-hero-muted')}
+        >
+          {t('paywall.benefits.0')}
+        </Text>
+      )}
     </View>
   );
 }
 
-export function BenefitList({ className }: { className?: string }): ReactNode {
+function BenefitList(): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <View className={cn('gap-2.5', className)}>
+    <View className="gap-2.5">
       {t('paywall.benefits', { returnObjects: true }).map((benefit) => (
         <View key={benefit} className="flex-row items-center gap-2">
           <Icon name="checkmark-circle" className="text-hero-accent" />

@@ -10,7 +10,7 @@ import { useIsShortScreen } from '@/shared/ui/use-is-short-screen';
 
 import { usePlans } from '../hooks/use-plans';
 import { PaywallFooter } from './paywall-footer';
-import { BenefitList, PaywallHeader, PaywallHero } from './paywall-hero';
+import { PaywallHeader, PaywallHero } from './paywall-hero';
 import { PlanList, PlanListSkeleton } from './plan-list';
 
 export function PaywallScreen(): ReactNode {
@@ -18,7 +18,7 @@ export function PaywallScreen(): ReactNode {
   const { status, plans, reloadPlans } = usePlans();
   const [selectedId, setSelectedId] = useState<ProductId>('weekly');
   const selectedPlan = plans.find((plan) => plan.id === selectedId) ?? plans[0];
-  // On a short screen the benefits follow the plans, which would otherwise be out of view.
+  // On a short screen the hero would push the plans out of view.
   const isShortScreen = useIsShortScreen();
 
   return (
@@ -26,7 +26,7 @@ export function PaywallScreen(): ReactNode {
       <PaywallHeader />
       <ScrollView bounces={false} contentContainerClassName="grow">
         {!isShortScreen && <PaywallHero />}
-        <View className={cn(CONTENT_COLUMN_CLASS, 'grow pt-5 pb-2')}>
+        <View className={cn(CONTENT_COLUMN_CLASS, 'grow pb-2', isShortScreen ? 'pt-3' : 'pt-5')}>
           {status === 'loading' && <PlanListSkeleton />}
           {status === 'unreachable' && (
             <StatusView
@@ -39,7 +39,6 @@ export function PaywallScreen(): ReactNode {
           {selectedPlan && (
             <PlanList plans={plans} selectedId={selectedPlan.id} onSelect={setSelectedId} />
           )}
-          {isShortScreen && <BenefitList className="mt-2.5 rounded-card bg-hero p-4" />}
         </View>
       </ScrollView>
       <PaywallFooter plan={selectedPlan} onRetry={status === 'unreachable' ? reloadPlans : null} />

@@ -53,7 +53,7 @@ export const revision = {
     confirm: 'Use spoken instruction',
     discard: 'Discard spoken instruction',
     stopped: 'Recorded. Use it?',
-    consent: 'Sent to OpenAI only when you tap the check mark',
+    consent: 'Sent to OpenAI only when you confirm',
   },
   changeSettings: 'Change settings',
   settingsDescription: 'For this post only. This version stays saved.',
