@@ -14,6 +14,7 @@ interface DeviceState {
 
   // Effects that a test reads.
   audioMode: Partial<AudioMode>;
+  isAudioActive: boolean;
   browserUrls: string[];
   clipboardText: string;
   haptics: string[];
@@ -38,6 +39,7 @@ function createDeviceState(): DeviceState {
     canShare: true,
     canWriteClipboard: true,
     audioMode: {},
+    isAudioActive: true,
     browserUrls: [],
     clipboardText: '',
     haptics: [],

@@ -24,7 +24,7 @@ class FakePlayer extends SharedObject<{ playbackStatusUpdate(): void }> {
 
   /** A finished player stays at the end, where play() has no effect. */
   play() {
-    this.updateStatus({ playing: !this.status.didJustFinish });
+    this.updateStatus({ playing: device.isAudioActive && !this.status.didJustFinish });
   }
 
   pause() {
@@ -95,6 +95,10 @@ export async function setAudioModeAsync(mode: Partial<AudioMode>) {
     throw new Error('playsInSilentMode == false and allowsRecording == true cannot be set on iOS');
   }
   device.audioMode = mode;
+}
+
+export async function setIsAudioActiveAsync(isActive: boolean) {
+  device.isAudioActive = isActive;
 }
 
 export async function getRecordingPermissionsAsync() {

@@ -224,6 +224,14 @@ describe('playback', () => {
     expect(getControl('Pause playback')).toBeOnTheScreen();
   });
 
+  it('stops in the background', async () => {
+    // When
+    await enterBackground();
+
+    // Then
+    expect(device.playingUri).toBeNull();
+  });
+
   it.each(['Pause playback', 'History', 'Settings', 'Discard'])('stops on %s', async (name) => {
     // When
     await pressControl(name);

@@ -72,7 +72,18 @@ describe('starting a recording', () => {
 
     // Then
     expect(screen.getByText(/The microphone isn't available/)).toBeOnTheScreen();
-    expect(device.audioMode.allowsRecording).toBe(false);
+    expect(device.isAudioActive).toBe(false);
+  });
+
+  it("lets another app's audio resume after a recording", async () => {
+    // Given
+    await renderApp();
+
+    // When
+    await recordIdea(2000);
+
+    // Then
+    expect(device.isAudioActive).toBe(false);
   });
 
   it('records after an earlier failure to start', async () => {

@@ -8,7 +8,7 @@ export const deviceLinkOpener: LinkOpener = {
     try {
       await openURL(url);
     } catch {
-      // The in-app browser is the fallback because it does not share the user's sessions on iOS.
+      // Only a fallback, because on iOS the in-app browser lacks the user's sign-in cookies.
       await openBrowserAsync(url);
     }
   },

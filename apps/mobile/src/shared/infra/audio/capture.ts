@@ -1,7 +1,7 @@
 import type { AudioRecorder, RecordingStatus } from 'expo-audio';
 import { AppState } from 'react-native';
 
-import { setAudioMode } from './audio-mode';
+import { activateAudioSession, releaseAudioSession } from './audio-session';
 
 const POLL_INTERVAL_MS = 100;
 // A native stop needs a moment to deliver its event, so one idle poll is not yet an interruption.
@@ -20,7 +20,7 @@ function toLevel(dbfs: number): number {
   return Math.min(1, Math.max(0, (dbfs - SILENCE_DBFS) / (LOUD_SPEECH_DBFS - SILENCE_DBFS)));
 }
 
-/** One recording in progress. Any interruption stops it and keeps the audio so far. */
+/** One recording in progress. When the OS interrupts it, it stops and keeps the audio so far. */
 export class Capture {
   durationMs = 0;
   levels: number[] = [];
@@ -38,9 +38,9 @@ export class Capture {
   private isStopped = false;
 
   static async start(recorder: AudioRecorder, maxDurationMs: number): Promise<Capture> {
-    await setAudioMode('recording');
-    await recorder.prepareToRecordAsync();
+    await activateAudioSession('recording');
     try {
+      await recorder.prepareToRecordAsync();
       recorder.record({ forDuration: maxDurationMs / 1000 });
       // iOS ignores a failure to start, and only this property reveals it.
       if (!recorder.isRecording) {
@@ -48,8 +48,7 @@ export class Capture {
       }
     } catch (error) {
       // Android rejects the next prepareToRecordAsync() until stop() resets the recorder.
-      await recorder.stop();
-      await setAudioMode('playback');
+      await recorder.stop().finally(releaseAudioSession);
       throw error;
     }
     return new Capture(recorder);
@@ -132,10 +131,10 @@ export class Capture {
     try {
       this.sampleProgress();
       await this.recorder.stop();
-      await setAudioMode('playback');
     } catch {
       // A recorder that failed or was released may still have written usable audio.
     }
+    await releaseAudioSession();
     this.subscriptions.forEach((subscription) => subscription.remove());
     const { fileUri, durationMs, levels } = this;
     this.resolveResult?.(fileUri ? { fileUri, durationMs, levels } : null);

@@ -2,7 +2,9 @@ import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
-import { setAudioMode } from './audio-mode';
+import { useAppStateChange } from '@/shared/hooks/use-app-state-change';
+
+import { activateAudioSession } from './audio-session';
 
 const UPDATE_INTERVAL_MS = 100;
 
@@ -25,12 +27,17 @@ export function usePlayback(fileUri: string): Playback {
     }
   }, [didJustFinish, isFocused, player]);
 
+  // Both platforms would resume playback when the app returns to the foreground.
+  useAppStateChange(() => player.pause());
+
   async function togglePlayback(): Promise<void> {
     if (playing) {
       player.pause();
     } else {
-      await setAudioMode('playback');
-      player.play();
+      await activateAudioSession('playback').then(
+        () => player.play(),
+        () => player.pause(),
+      );
     }
   }
 
