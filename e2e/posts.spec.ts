@@ -53,6 +53,20 @@ test('a spoken instruction lands in the field as text', async ({ app, page }) =>
   await expect(page.getByRole('textbox', { name: 'Instruction' })).toHaveValue(text);
 });
 
+test('Trim cuts an over-long instruction to whole sentences', async ({ app, page }) => {
+  // Given
+  await app.openPost();
+  await app.tapButton('Regenerate');
+  const field = page.getByRole('textbox', { name: 'Instruction' });
+  await field.fill(`Make it warmer. ${'And then more '.repeat(40)}`);
+
+  // When
+  await app.tapButton('Trim');
+
+  // Then
+  await expect(field).toHaveValue('Make it warmer.');
+});
+
 test('the server accepts a writing profile on both routes', async ({ app }) => {
   // Given
   const writingProfile = {
@@ -97,6 +111,20 @@ test('a swipe deletes only the swiped post', async ({ app, page }) => {
   // Then
   await expect(app.getButton(/^The best hire/)).toBeHidden();
   await expect(page.getByRole('button', { name: / · / })).toHaveCount(posts.length - 1);
+});
+
+test('the row after a deleted one opens its own post', async ({ app, page }) => {
+  // Given
+  await app.openRoute('/history', { posts: createHistory() });
+  await app.dragRowLeft(/^The best hire/);
+  await page.mouse.up();
+  await app.expectText('Post deleted');
+
+  // When
+  await app.tapButton(/^Ship the boring version/);
+
+  // Then
+  await expect(app.getPostText()).toHaveText('Ship the boring version first.');
 });
 
 test('Undo returns a swiped row to its position', async ({ app, page }) => {

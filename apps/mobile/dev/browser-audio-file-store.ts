@@ -1,6 +1,8 @@
 import type { AudioFileStore } from '@/core/ports/audio-file-store';
 
 const CACHE_NAME = 'utterpost-audio';
+/** The URIs that were created since the page loaded. */
+const currentUris = new Set<string>();
 
 function getCacheKey(fileUri: string): string {
   return `${window.location.origin}/audio/${encodeURIComponent(fileUri)}`;
@@ -19,6 +21,9 @@ async function deleteFile(fileUri: string): Promise<void> {
 /** A browser records to a blob: URL, which a reload invalidates, so Cache Storage holds a copy. */
 export const browserAudioFileStore: AudioFileStore = {
   async locateFile(fileUri) {
+    if (currentUris.has(fileUri)) {
+      return fileUri;
+    }
     const audio = await openFile(fileUri).catch(() => null);
     if (!audio) {
       return null;
@@ -26,6 +31,7 @@ export const browserAudioFileStore: AudioFileStore = {
     const currentUri = URL.createObjectURL(audio);
     const cache = await caches.open(CACHE_NAME);
     await cache.put(getCacheKey(currentUri), new Response(audio));
+    currentUris.add(currentUri);
     return currentUri;
   },
 

@@ -33,7 +33,10 @@ export function RootStack(): ReactNode {
         }}
       >
         <Stack.Screen name="index" options={{ headerShown: false }} />
-        <Stack.Screen name="processing" options={{ headerShown: false, animation: 'fade' }} />
+        <Stack.Screen
+          name="processing"
+          options={{ headerShown: false, animation: 'fade', gestureEnabled: false }}
+        />
         <Stack.Screen name="history" options={{ title: t('history.title') }} />
         <Stack.Screen name="post-settings" options={{ title: t('postSettings.title') }} />
         <Stack.Screen name="settings" options={{ title: t('settings.title') }} />
@@ -42,7 +45,12 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="terms" options={{ title: t('legal.terms.title') }} />
         <Stack.Screen
           name="paywall"
-          options={{ headerShown: false, animation: 'slide_from_bottom', animationDuration: 300 }}
+          options={{
+            headerShown: false,
+            animation: 'slide_from_bottom',
+            animationDuration: 300,
+            gestureEnabled: false,
+          }}
         />
       </Stack>
     </ThemeProvider>

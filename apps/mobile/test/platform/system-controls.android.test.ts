@@ -80,6 +80,17 @@ describe('the share sheet', () => {
     expect(readStoredPosts()).toEqual([post]);
   });
 
+  it('copies the text too', async () => {
+    // Given
+    const post = await renderPreview();
+
+    // When
+    await pressControl('Share');
+
+    // Then
+    expect(device.clipboardText).toBe(post.text);
+  });
+
   it('is blocked for a LinkedIn post over 3,000 characters', async () => {
     // Given
     await renderPreview({ text: 'a'.repeat(3001) });

@@ -20,7 +20,7 @@ export interface LengthCheck {
   excessiveXLength: number | null;
 }
 
-function weighText(text: string): number {
+function getWeightedLength(text: string): number {
   let weight = 0;
   for (const grapheme of splitGraphemes(text)) {
     if (EMOJI_PATTERN.test(grapheme)) {
@@ -38,8 +38,8 @@ function weighText(text: string): number {
 export function countXCharacters(text: string): number {
   const normalizedText = text.normalize('NFC');
   return extractUrlsWithIndices(normalizedText).reduce(
-    (weight, { url }) => weight - weighText(url) + X_URL_WEIGHT,
-    weighText(normalizedText),
+    (weight, { url }) => weight - getWeightedLength(url) + X_URL_WEIGHT,
+    getWeightedLength(normalizedText),
   );
 }
 

@@ -6,8 +6,8 @@ import {
   recordingKept,
   recordingRemoved,
   selectPendingRecording,
-  uploadStarted,
-  uploadStopped,
+  submissionStarted,
+  submissionEnded,
 } from '@/features/recording/recording.slice';
 import { deleteAudioFile, locateAudioFile } from '@/features/recording/recording.thunks';
 import { fetchGeneration, fetchTranscript } from '@/features/requests/api.thunks';
@@ -29,15 +29,11 @@ export function processRecording(): AsyncAppThunk<RequestResult<string | null>> 
     const result = await dispatch(
       runRequest(REQUEST_KEY, async (signal) => {
         const transcript = await dispatch(transcribeRecording(recording, signal));
-        return transcript === '' ? null : dispatch(writePost(recording, transcript, signal));
+        return transcript === '' ? null : dispatch(generatePost(recording, transcript, signal));
       }),
     );
     if (result.status !== 'cancelled') {
-      dispatch(uploadStopped());
-    }
-    if (result.status === 'failed' && (await dispatch(isAudioEvicted()))) {
-      dispatch(recordingRemoved('evicted'));
-      return { status: 'success', value: null };
+      dispatch(submissionEnded());
     }
     return result;
   };
@@ -46,27 +42,22 @@ export function processRecording(): AsyncAppThunk<RequestResult<string | null>> 
 export function cancelProcessing(): AppThunk {
   return (dispatch) => {
     dispatch(cancelRequest(REQUEST_KEY));
-    dispatch(uploadStopped());
+    dispatch(submissionEnded());
   };
 }
 
-/** The OS can clear the cache directory while the app is suspended. */
-function isAudioEvicted(): AsyncAppThunk<boolean> {
-  return async (dispatch, getState) => {
-    const recording = selectPendingRecording(getState());
-    return (
-      recording?.state === 'recorded' &&
-      (await dispatch(locateAudioFile(recording.fileUri))) === null
-    );
-  };
-}
-
+/** Returns an empty string when the recording was removed, as silent or evicted. */
 function transcribeRecording(recording: Recording, signal: AbortSignal): AsyncAppThunk<string> {
   return async (dispatch, _getState, { flushStorage }) => {
     if (recording.state === 'transcribed') {
       return recording.transcript;
     }
-    dispatch(uploadStarted());
+    dispatch(submissionStarted());
+    // The OS can clear the cache directory while the app is suspended.
+    if ((await dispatch(locateAudioFile(recording.fileUri))) === null) {
+      dispatch(recordingRemoved('evicted'));
+      return '';
+    }
     const transcript = await dispatch(fetchTranscript(recording.fileUri, signal));
     dispatch(
       transcript === ''
@@ -80,7 +71,7 @@ function transcribeRecording(recording: Recording, signal: AbortSignal): AsyncAp
   };
 }
 
-function writePost(
+function generatePost(
   { id, fileUri }: Recording,
   transcript: string,
   signal: AbortSignal,

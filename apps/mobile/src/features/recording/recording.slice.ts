@@ -22,13 +22,13 @@ export const recordingSlice = createSlice({
       ...initialState,
       pending: action.payload,
     }),
-    uploadStarted(state) {
+    submissionStarted(state) {
       state.isSubmitted = state.pending !== null;
       if (state.pending?.state === 'recorded') {
         state.pending.state = 'uploading';
       }
     },
-    uploadStopped(state) {
+    submissionEnded(state) {
       state.isSubmitted = false;
       if (state.pending?.state === 'uploading') {
         state.pending.state = 'recorded';
@@ -51,8 +51,13 @@ export const recordingSlice = createSlice({
   },
 });
 
-export const { recordingKept, uploadStarted, uploadStopped, recordingRemoved, noticeDismissed } =
-  recordingSlice.actions;
+export const {
+  recordingKept,
+  submissionStarted,
+  submissionEnded,
+  recordingRemoved,
+  noticeDismissed,
+} = recordingSlice.actions;
 export const {
   selectIsSubmitted,
   selectPendingRecording,

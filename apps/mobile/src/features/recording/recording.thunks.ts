@@ -9,7 +9,7 @@ import {
   recordingKept,
   recordingRemoved,
   selectPendingRecording,
-  uploadStopped,
+  submissionEnded,
 } from './recording.slice';
 
 export function locateAudioFile(fileUri: string): AsyncAppThunk<string | null> {
@@ -56,7 +56,7 @@ export function discardRecording(): AsyncAppThunk {
 /** Reconciles the stored recording with the audio files. Storage must have been read first. */
 export function restorePendingRecording(): AsyncAppThunk {
   return async (dispatch, getState, { audioFileStore }) => {
-    dispatch(uploadStopped());
+    dispatch(submissionEnded());
     const recording = selectPendingRecording(getState());
     if (recording && selectPost(getState(), recording.id)) {
       // The process ended after the post was stored, but before the recording was removed.

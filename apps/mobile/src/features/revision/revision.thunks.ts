@@ -37,10 +37,10 @@ export function revisePost(
     return dispatch(
       runRequest(postId, (signal) => {
         if (revision.type === 'other-platform') {
-          return dispatch(writeForOtherPlatform(post, signal));
+          return dispatch(generateForOtherPlatform(post, signal));
         }
         const options = revision.type === 'rewrite' ? { ...revision, currentText: post.text } : {};
-        return dispatch(writeVersion(post, options, signal));
+        return dispatch(generateVersion(post, options, signal));
       }),
     );
   };
@@ -50,7 +50,7 @@ function omitBlank(text: string | undefined): string | undefined {
   return text === undefined || isBlank(text) ? undefined : text;
 }
 
-function writeVersion(
+function generateVersion(
   post: Post,
   options: RewriteOptions & { currentText?: string },
   signal: AbortSignal,
@@ -72,7 +72,7 @@ function writeVersion(
   };
 }
 
-function writeForOtherPlatform(post: Post, signal: AbortSignal): AsyncAppThunk<string> {
+function generateForOtherPlatform(post: Post, signal: AbortSignal): AsyncAppThunk<string> {
   return async (dispatch, _getState, { flushStorage }) => {
     const { transcript } = post;
     const settings = { ...post.settings, platform: getOtherPlatform(post.platform) };

@@ -34,6 +34,7 @@ export function Screen({
       {header}
       <KeyboardAwareScrollView
         key={scrollKey}
+        tabIndex={0}
         alwaysBounceVertical={false}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
@@ -69,7 +70,7 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** The header of a screen that has none. */
+/** Adds the top safe-area inset to a screen without a header. */
 export function StatusBarSpacer(): ReactNode {
   return <View className="pt-safe-offset-2" />;
 }

@@ -1,7 +1,9 @@
 import { Stack } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
-import { TextInput, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { TextInput } from 'react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '@/shared/hooks/use-android-back';
 import type { Draft } from '@/shared/hooks/use-autosave';
@@ -11,6 +13,8 @@ import { cn } from './cn';
 import { HeaderDoneButton } from './header-button';
 import { CONTENT_COLUMN_CLASS } from './screen';
 import { MAX_FONT_SCALE } from './text';
+
+const BOTTOM_MARGIN = 16;
 
 interface TextEditorProps {
   title: string;
@@ -45,10 +49,20 @@ export function TextEditor({
     [onDone, title],
   );
 
+  // This value is the keyboard's translation: its height, negated.
+  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  const { bottom: bottomInset } = useSafeAreaInsets();
+  const paddingStyle = useAnimatedStyle(() => ({
+    paddingBottom: Math.max(bottomInset, BOTTOM_MARGIN - keyboardOffset.get()),
+  }));
+
   return (
-    <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
+    <>
       <Stack.Screen options={screenOptions} />
-      <View className={cn(CONTENT_COLUMN_CLASS, 'flex-1 gap-2.5 pt-2 pb-safe-or-3')}>
+      <Animated.View
+        style={paddingStyle}
+        className={cn(CONTENT_COLUMN_CLASS, 'flex-1 gap-2.5 pt-2')}
+      >
         <Card className="flex-1 gap-2 border-2 border-accent p-3.5">
           {aboveInput}
           <TextInput
@@ -62,13 +76,14 @@ export function TextEditor({
             textAlignVertical="top"
             className="flex-1 p-0 font-normal text-base text-foreground outline-0"
             cursorColorClassName="accent-accent"
+            selectionColorClassName="ios:accent-accent"
             placeholderTextColorClassName="accent-muted"
             onChangeText={draft.changeText}
           />
           {belowInput}
         </Card>
         {action}
-      </View>
-    </KeyboardAvoidingView>
+      </Animated.View>
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import { useToast as useHeroToast } from 'heroui-native/toast';
 import { type ReactNode, useMemo } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useAnnouncement } from '@/shared/hooks/use-announcement';
 
@@ -38,7 +39,10 @@ function Toast({ message, action, onHide }: ToastProps): ReactNode {
         action ? 'pointer-events-auto bottom-1 min-h-13.5 w-full' : 'pointer-events-none top-0',
       )}
     >
-      <Text role="alert" className="shrink grow py-2.5 font-semibold text-background">
+      <Text
+        role="alert"
+        className={cn('shrink py-2.5 font-semibold text-background', action && 'grow')}
+      >
         {message}
       </Text>
       {action && (
@@ -64,6 +68,10 @@ export function useToast(): Toaster {
     }
 
     function showToast(message: string, action?: ToastAction): void {
+      if (action) {
+        // The keyboard would cover the action.
+        Keyboard.dismiss();
+      }
       toast.show({
         duration: action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
         component: () => <Toast message={message} action={action} onHide={hideToast} />,

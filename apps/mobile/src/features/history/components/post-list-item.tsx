@@ -14,6 +14,7 @@ import { Icon } from '@/shared/ui/icon';
 import { LIMITED_FONT_SCALE, Text } from '@/shared/ui/text';
 
 const DELETE_THRESHOLD = 80;
+const UNREACHABLE_OFFSET = 10_000;
 
 function DeleteAction(): ReactNode {
   const { t } = useTranslation();
@@ -49,17 +50,25 @@ export const PostListItem = memo(({ post, dateFormat, onDelete }: PostListItemPr
   // FlashList recycles the component of a deleted row for another post.
   useLayoutEffect(() => {
     const swipeable = swipeableRef.current;
-    return () => swipeable?.reset();
+    return () => {
+      swipeable?.reset();
+      // Only close() disables the tap gesture that covers an open row.
+      swipeable?.close();
+    };
   }, [post.id]);
 
   return (
     <Swipeable
       ref={swipeableRef}
+      // Leaves a rightward swipe to iOS's back gesture.
+      dragOffsetFromLeft={UNREACHABLE_OFFSET}
       rightThreshold={DELETE_THRESHOLD}
       renderRightActions={() => <DeleteAction />}
       onSwipeableOpen={() => onDelete(post)}
     >
       <Pressable
+        // A TalkBack click arrives at (0, 0), which counts as outside without a hit slop.
+        hitSlop={1}
         accessibilityRole="button"
         accessibilityLabel={`${title}, ${details}${sharedLabel}`}
         accessibilityActions={[{ name: 'delete', label: t('history.delete') }]}

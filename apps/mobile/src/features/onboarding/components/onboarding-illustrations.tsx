@@ -10,14 +10,14 @@ import { Text } from '@/shared/ui/text';
 /** Each illustration is drawn for a square of this size, and scaled to fit its panel. */
 export const ILLUSTRATION_SIZE = 350;
 
-interface PostSketchProps {
+interface PostPlaceholderProps {
   /** The width of each line, in percent. */
   lineWidths: number[];
   className: string;
   children: ReactNode;
 }
 
-function PostSketch({ lineWidths, className, children }: PostSketchProps): ReactNode {
+function PostPlaceholder({ lineWidths, className, children }: PostPlaceholderProps): ReactNode {
   return (
     <View className={cn('gap-2.5 rounded-card bg-hero-foreground p-4', className)}>
       {children}
@@ -49,11 +49,11 @@ export function GenerateIllustration(): ReactNode {
       <View className="size-11 items-center justify-center rounded-full bg-hero-accent">
         <Icon name="arrow-down" className="text-hero" />
       </View>
-      <PostSketch lineWidths={[100, 92, 56]} className="w-full">
+      <PostPlaceholder lineWidths={[100, 92, 56]} className="w-full">
         <Text allowFontScaling={false} className="font-bold text-lg text-hero">
           {t('onboarding.generate.examplePost')}
         </Text>
-      </PostSketch>
+      </PostPlaceholder>
     </View>
   );
 }
@@ -61,15 +61,15 @@ export function GenerateIllustration(): ReactNode {
 export function ShareIllustration(): ReactNode {
   return (
     <View className="h-52 w-72">
-      <PostSketch lineWidths={[100, 92, 96, 88, 50]} className="w-42 -rotate-7">
+      <PostPlaceholder lineWidths={[100, 92, 96, 88, 50]} className="w-42 -rotate-7">
         <Icon name="logo-linkedin" size={30} className="text-hero-linkedin" />
-      </PostSketch>
-      <PostSketch
+      </PostPlaceholder>
+      <PostPlaceholder
         lineWidths={[100, 92, 60]}
         className="absolute top-17 right-0 w-42 rotate-6 shadow-floating"
       >
         <Icon name="logo-x" size={28} className="text-hero" />
-      </PostSketch>
+      </PostPlaceholder>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { IconButton } from '@/shared/ui/icon-button';
 import { ControlRow } from '@/shared/ui/row-group';
@@ -18,6 +18,11 @@ interface HashtagRowProps {
 export function HashtagRow({ count, onChange }: HashtagRowProps): ReactNode {
   const { t } = useTranslation();
 
+  function changeCount(nextCount: number): void {
+    onChange(nextCount);
+    AccessibilityInfo.announceForAccessibility(String(nextCount));
+  }
+
   return (
     <ControlRow label={t('postSettings.hashtags')}>
       <View className="-mr-1 flex-row items-center">
@@ -27,18 +32,16 @@ export function HashtagRow({ count, onChange }: HashtagRowProps): ReactNode {
           iconSize={18}
           isDisabled={count === 0}
           className={STEP_BUTTON_CLASS}
-          onPress={() => onChange(count - 1)}
+          onPress={() => changeCount(count - 1)}
         />
-        <Text aria-live="polite" className="min-w-7 text-center font-bold tabular-nums">
-          {count}
-        </Text>
+        <Text className="min-w-7 text-center font-bold tabular-nums">{count}</Text>
         <IconButton
           label={t('postSettings.moreHashtags')}
           icon="add"
           iconSize={18}
           isDisabled={count === MAX_HASHTAG_COUNT}
           className={STEP_BUTTON_CLASS}
-          onPress={() => onChange(count + 1)}
+          onPress={() => changeCount(count + 1)}
         />
       </View>
     </ControlRow>

@@ -23,7 +23,7 @@ export function TranscriptEditor({ post, onDone, onRegenerate }: TranscriptEdito
   const dispatch = useAppDispatch();
   const [originalTranscript] = useState(post.transcript);
   const draft = useAutosave(originalTranscript, (text) => {
-    // The audio is gone, so an emptied transcript would be the loss of the idea.
+    // A blank transcript is not saved, because the audio is already deleted.
     const transcript = isBlank(text) ? originalTranscript : text;
     dispatch(updatePost(post.id, (latest) => ({ ...latest, transcript })));
   });

@@ -14,7 +14,7 @@ import { Screen } from '@/shared/ui/screen';
 import { TapGuard } from '@/shared/ui/tap-guard';
 
 import type { Recording } from '../recording.model';
-import { uploadStarted } from '../recording.slice';
+import { submissionStarted } from '../recording.slice';
 import { discardRecording } from '../recording.thunks';
 import { ConsentCaption } from './consent-caption';
 import { PlatformChip } from './platform-chip';
@@ -43,7 +43,7 @@ export function PendingRecordingView({ recording }: { recording: Recording }): R
       return;
     }
     if (hasAccess) {
-      dispatch(uploadStarted());
+      dispatch(submissionStarted());
     }
     router.navigate(hasAccess ? '/processing' : '/paywall');
   });

@@ -8,7 +8,7 @@ export function TranscriptCard({ transcript }: { transcript: string }): ReactNod
   const { t } = useTranslation();
 
   return (
-    <Card tabIndex={0} className="gap-2">
+    <Card className="gap-2">
       <SectionTitle>{t('record.transcript.heading')}</SectionTitle>
       <Text selectable>{transcript}</Text>
     </Card>

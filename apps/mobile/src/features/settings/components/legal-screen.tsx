@@ -11,7 +11,7 @@ export function LegalScreen({ document }: { document: 'privacy' | 'terms' }): Re
   return (
     <Screen contentClassName="gap-6 px-5 pt-5">
       {t(`legal.${document}.sections`, { returnObjects: true }).map(({ heading, body }) => (
-        <View key={heading} tabIndex={0} className="gap-1.5">
+        <View key={heading} className="gap-1.5">
           <Text role="heading" className="font-bold text-lg">
             {heading}
           </Text>

@@ -68,6 +68,7 @@ export function useSharing(post: Post): Sharing {
     if (post.platform === 'linkedin' && checkLength(post.text, 'linkedin').isOverLimit) {
       showTooLong('linkedin');
     } else {
+      void copyToClipboard(post.text);
       Share.share({ message: post.text }).catch(() => showToast(t('sharing.systemSheetFailed')));
     }
   }
