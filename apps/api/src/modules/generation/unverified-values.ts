@@ -13,16 +13,22 @@ function toComparableAddress(text: string): string {
     .replaceAll(/[^\p{L}\p{N}@]/gu, '');
 }
 
+function omitKnownAddresses(addresses: string[], sourceText: string): string[] {
+  // Most posts have no address, and do not need the whole source text converted.
+  if (addresses.length === 0) {
+    return [];
+  }
+  const comparableSource = toComparableAddress(sourceText);
+  return addresses.filter((address) => !comparableSource.includes(toComparableAddress(address)));
+}
+
 /** Returns the numbers, URLs and @handles in `body`, as written there, that `sourceText` lacks. */
 export function findUnverifiedValues(body: string, sourceText: string): string[] {
   const addresses = [
     ...twitterText.extractUrls(body),
     ...(body.match(HANDLE_OR_EMAIL_PATTERN) ?? []),
   ];
-  const comparableSource = toComparableAddress(sourceText);
-  const unverifiedAddresses = addresses.filter(
-    (address) => !comparableSource.includes(toComparableAddress(address)),
-  );
+  const unverifiedAddresses = omitKnownAddresses(addresses, sourceText);
 
   // Longest first, so that removing "acme.com" does not leave the "/2024" of a longer URL.
   const prose = addresses

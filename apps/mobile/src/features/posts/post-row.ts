@@ -1,3 +1,5 @@
+import { PLATFORMS } from '@/features/post-settings/post-settings.model';
+
 import type { Post } from './post.model';
 
 /** Each row carries its own version, because rows are written one at a time. */
@@ -8,7 +10,7 @@ function isRecord(value: unknown): value is Record<string, unknown> {
 }
 
 function isPlatform(value: unknown): boolean {
-  return value === 'linkedin' || value === 'x';
+  return PLATFORMS.some((platform) => platform === value);
 }
 
 function isPost(value: Partial<Record<keyof Post, unknown>>): value is Post {

@@ -57,13 +57,12 @@ export function discardRecording(): AsyncAppThunk {
 export function restorePendingRecording(): AsyncAppThunk {
   return async (dispatch, getState, { audioFileStore }) => {
     dispatch(submissionEnded());
-    const recording = selectPendingRecording(getState());
-    if (recording && selectPost(getState(), recording.id)) {
+    const storedRecording = selectPendingRecording(getState());
+    if (storedRecording && selectPost(getState(), storedRecording.id)) {
       // The process ended after the post was stored, but before the recording was removed.
       dispatch(recordingRemoved());
-      await audioFileStore.deleteFilesExcept(null);
-      return;
     }
+    const recording = selectPendingRecording(getState());
     if (recording?.state !== 'recorded') {
       await audioFileStore.deleteFilesExcept(null);
       return;

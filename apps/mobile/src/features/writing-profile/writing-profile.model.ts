@@ -1,6 +1,6 @@
 import { FIELD_LIMITS } from '@/shared/api/field-limits';
 import type { WritingProfile } from '@/shared/api/schema.generated';
-import { isBlank } from '@/shared/text/lines';
+import { collapseWhitespace, isBlank } from '@/shared/text/lines';
 
 import type { WritingProfileState } from './writing-profile.slice';
 
@@ -26,7 +26,7 @@ export function toRequestProfile(profile: WritingProfileState): WritingProfile |
 export function mergeKeywords(keywords: string[], input: string): string[] {
   const terms = input
     .split(KEYWORD_SEPARATOR)
-    .map((term) => term.trim().replace(/\s+/g, ' '))
+    .map(collapseWhitespace)
     .filter((term) => term !== '');
   const termsByLowerCase = new Map(
     [...keywords, ...terms].map((term) => [term.toLowerCase(), term]),

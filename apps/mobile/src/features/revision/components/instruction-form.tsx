@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useOpenSystemSettings } from '@/features/recording/hooks/use-open-system-settings';
 import { FIELD_LIMITS } from '@/shared/api/field-limits';
+import { collapseWhitespace } from '@/shared/text/lines';
 import { truncateText } from '@/shared/text/truncate-text';
 import { Button } from '@/shared/ui/button';
 import { ChipButton } from '@/shared/ui/chip';
@@ -18,7 +19,7 @@ const PRESETS = ['shorter', 'strongerOpening', 'plainerWords', 'closerToSpeech']
 const MAX_LENGTH = FIELD_LIMITS.instructionLength;
 
 function joinInstructions(first: string, second: string): string {
-  return `${first} ${second}`.replace(/\s+/g, ' ').trim();
+  return collapseWhitespace(`${first} ${second}`);
 }
 
 function ProblemNotice({ problem }: { problem: DictationProblem }): ReactNode {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useAppDispatch } from '@/bootstrap/store-hooks';
 import { type Post, type PostVersion, switchVersion } from '@/features/posts/post.model';
 import { updatePost } from '@/features/posts/posts.thunks';
+import { collapseWhitespace } from '@/shared/text/lines';
 import { Card } from '@/shared/ui/card';
 import { ChipButton } from '@/shared/ui/chip';
 import { Sheet } from '@/shared/ui/sheet';
@@ -54,7 +55,7 @@ function VersionCard({ postVersion, onRestore }: VersionCardProps): ReactNode {
       </View>
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
         <Text numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT} className="text-sm">
-          {(isExpanded ? text : text.replace(/\s+/g, ' ')).trim() || t('history.emptyPost')}
+          {(isExpanded ? text.trim() : collapseWhitespace(text)) || t('history.emptyPost')}
         </Text>
       </Touchable>
     </Card>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useAppDispatch } from '@/bootstrap/store-hooks';
 import { useVoiceRecorder } from '@/features/recording/hooks/use-voice-recorder';
@@ -7,6 +7,7 @@ import { fetchTranscript } from '@/features/requests/api.thunks';
 import { cancelRequest, runRequest } from '@/features/requests/requests.thunks';
 import type { FailureReason } from '@/shared/api/api-client';
 import { useSingleFlight } from '@/shared/hooks/use-single-flight';
+import { useUnmount } from '@/shared/hooks/use-unmount';
 import type { Capture } from '@/shared/infra/audio/capture';
 
 const MAX_DURATION_MS = 30_000;
@@ -40,14 +41,6 @@ export function useDictation({ onTranscript, onNoAccess }: DictationCallbacks): 
   const [phase, setPhase] = useState<Dictation['phase']>('idle');
   const [problem, setProblem] = useState<DictationProblem | null>(null);
   const resolveDecisionRef = useRef<(decision: Decision) => void>(null);
-
-  useEffect(
-    () => () => {
-      resolveDecisionRef.current?.('discard');
-      dispatch(cancelRequest(REQUEST_KEY));
-    },
-    [dispatch],
-  );
 
   async function transcribeFile(fileUri: string): Promise<void> {
     setPhase('transcribing');
@@ -97,6 +90,8 @@ export function useDictation({ onTranscript, onNoAccess }: DictationCallbacks): 
       dispatch(cancelRequest(REQUEST_KEY));
     }
   }
+
+  useUnmount(() => finishDictation('discard'));
 
   return { phase, capture, problem, startDictation, finishDictation };
 }

@@ -32,7 +32,7 @@ export function createAppStoreBilling(nativeModule: AppStoreModule): Billing {
 
     const transactions = await nativeModule.getLatestTransactions(STORE_PRODUCT_IDS);
     // Offline, StoreKit's cache can lack a renewal, so a failed product query must reject here.
-    const plans = await getPlans();
+    const plans = toPlans(await nativeModule.getProducts(STORE_PRODUCT_IDS), transactions, now);
     const trialEligible = plans.some((plan) => plan.trialEligible);
     return toInactiveEntitlement(findNewestTransaction(transactions), trialEligible, now);
   }
