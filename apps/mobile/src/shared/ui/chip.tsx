@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { cn } from './cn';
 import { Icon, type IconName } from './icon';
+import { mergeClasses } from './merge-classes';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -23,13 +23,15 @@ export function Chip({
 }: ChipProps): ReactNode {
   return (
     <View
-      className={cn(
+      className={mergeClasses(
         'my-1 min-h-9 shrink flex-row items-center gap-1.5 rounded-full bg-surface px-3.5',
         className,
       )}
     >
       {icon && <Icon name={icon} size={16} className={contentClassName} />}
-      <Text className={cn('shrink font-semibold text-sm', contentClassName)}>{label}</Text>
+      <Text className={mergeClasses('shrink font-semibold text-sm', contentClassName)}>
+        {label}
+      </Text>
       {trailingIcon && <Icon name={trailingIcon} size={15} className="text-muted" />}
     </View>
   );

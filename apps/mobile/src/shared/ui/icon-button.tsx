@@ -1,8 +1,8 @@
 import { Button as HeroButton } from 'heroui-native/button';
 import type { ReactNode } from 'react';
 
-import { cn } from './cn';
 import { Icon, type IconName } from './icon';
+import { mergeClasses } from './merge-classes';
 
 export interface IconButtonProps {
   /** The accessible name. */
@@ -30,7 +30,7 @@ export function IconButton({
       aria-label={label}
       feedbackVariant="scale"
       isDisabled={isDisabled}
-      className={cn('size-11 rounded-full bg-surface', className)}
+      className={mergeClasses('size-11 rounded-full bg-surface', className)}
       onPress={() => onPress()}
     >
       <Icon name={icon} size={iconSize} className={iconClassName} />

@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps, ReactNode } from 'react';
 import { withUniwind } from 'uniwind';
 
-import { cn } from './cn';
+import { mergeClasses } from './merge-classes';
 
 const StyledIonicons = withUniwind(Ionicons);
 
@@ -21,7 +21,7 @@ export function Icon({ name, size = 20, className }: IconProps): ReactNode {
       aria-hidden
       name={name}
       size={size}
-      className={cn('text-foreground', className)}
+      className={mergeClasses('text-foreground', className)}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { cn } from './cn';
+import { mergeClasses } from './merge-classes';
 
 interface LevelBarsProps {
   /** The height of each bar, in percent of the container's height. */
@@ -13,11 +13,11 @@ interface LevelBarsProps {
 /** The rounded bars from which the illustrations are built. */
 export function LevelBars({ heights, className, barClassName }: LevelBarsProps): ReactNode {
   return (
-    <View aria-hidden className={cn('flex-row items-center', className)}>
+    <View aria-hidden className={mergeClasses('flex-row items-center', className)}>
       {heights.map((height, index) => (
         <View
           key={index}
-          className={cn('rounded-full', barClassName)}
+          className={mergeClasses('rounded-full', barClassName)}
           style={{ height: `${height}%` }}
         />
       ))}

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '@/shared/hooks/use-announcement';
 
-import { cn } from './cn';
 import { FadeInView } from './fade-in-view';
 import { Icon, type IconName } from './icon';
 import { IconButton } from './icon-button';
+import { mergeClasses } from './merge-classes';
 import { REDUCED_FONT_SCALE, Text } from './text';
 import { TextButton } from './text-button';
 import { type Tone, TONE_CLASSES } from './tone';
@@ -32,12 +32,14 @@ export function Notice({
   useAnnouncement(message);
 
   return (
-    <FadeInView className={cn('flex-row items-center gap-2.5 rounded-2xl px-3.5', background)}>
+    <FadeInView
+      className={mergeClasses('flex-row items-center gap-2.5 rounded-2xl px-3.5', background)}
+    >
       <Icon name={icon} className={content} />
       <Text
         maxFontSizeMultiplier={REDUCED_FONT_SCALE}
         role="alert"
-        className={cn('flex-1 py-3 font-semibold text-sm', content)}
+        className={mergeClasses('flex-1 py-3 font-semibold text-sm', content)}
       >
         {message}
       </Text>
@@ -45,7 +47,7 @@ export function Notice({
         <TextButton
           {...action}
           className="max-w-[40%]"
-          textClassName={cn('text-center underline', content)}
+          textClassName={mergeClasses('text-center underline', content)}
         />
       )}
       {onDismiss && (

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Chip } from './chip';
 import { ChoiceGroup } from './choice-group';
-import { cn } from './cn';
+import { mergeClasses } from './merge-classes';
 import { Section } from './section';
 import { LIMITED_FONT_SCALE, Text } from './text';
 
@@ -29,7 +29,7 @@ export function ChipPicker<Value extends string>({
           <Chip
             label={getLabel(option)}
             className={isSelected ? 'bg-accent' : 'bg-default'}
-            contentClassName={cn(isSelected && 'text-accent-foreground')}
+            contentClassName={mergeClasses(isSelected && 'text-accent-foreground')}
           />
         )}
       />
@@ -50,7 +50,7 @@ export function SegmentedPicker<Value extends string>({
         optionClassName="flex-1 p-0.75 active:opacity-60"
         renderOption={(option, isSelected) => (
           <View
-            className={cn(
+            className={mergeClasses(
               'min-h-9.5 flex-1 flex-row items-center justify-center gap-1.5 rounded-[13px]',
               isSelected && 'bg-segment',
             )}

@@ -2,8 +2,8 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from './card';
-import { cn } from './cn';
 import { Icon, type IconName } from './icon';
+import { mergeClasses } from './merge-classes';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -62,7 +62,7 @@ export function ActionRow({
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 py-2">
         <Text
           numberOfLines={maxLabelLines}
-          className={cn('max-w-full font-semibold', TONE_CLASSES[tone])}
+          className={mergeClasses('max-w-full font-semibold', TONE_CLASSES[tone])}
         >
           {label}
         </Text>
@@ -78,7 +78,7 @@ export function ActionRow({
 /** A row whose control is its child. */
 export function ControlRow({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (
-    <View className={cn(ROW_CLASS, 'flex-wrap justify-between gap-y-0 py-1.25')}>
+    <View className={mergeClasses(ROW_CLASS, 'flex-wrap justify-between gap-y-0 py-1.25')}>
       <Text className="max-w-full font-semibold">{label}</Text>
       {children}
     </View>

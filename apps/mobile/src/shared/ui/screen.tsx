@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { cn } from './cn';
+import { mergeClasses } from './merge-classes';
 
 /** Centers content on wide screens and applies the screen margin. */
 export const CONTENT_COLUMN_CLASS = 'w-full max-w-120 self-center px-4';
@@ -30,7 +30,7 @@ export function Screen({
   children,
 }: ScreenProps): ReactNode {
   return (
-    <View className={cn('flex-1 bg-background', className)}>
+    <View className={mergeClasses('flex-1 bg-background', className)}>
       {header}
       <KeyboardAwareScrollView
         key={scrollKey}
@@ -42,7 +42,7 @@ export function Screen({
         contentContainerStyle={{ flexGrow: 1 }}
       >
         <View
-          className={cn(
+          className={mergeClasses(
             CONTENT_COLUMN_CLASS,
             'grow gap-3 pt-2',
             footer ? 'pb-3' : 'pb-safe-offset-4',
@@ -65,7 +65,9 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
       keyboardShouldPersistTaps="handled"
       style={{ flexGrow: 0, flexShrink: 0, maxHeight: '55%' }}
     >
-      <View className={cn(CONTENT_COLUMN_CLASS, 'gap-2.5 pt-1 pb-safe-or-4')}>{children}</View>
+      <View className={mergeClasses(CONTENT_COLUMN_CLASS, 'gap-2.5 pt-1 pb-safe-or-4')}>
+        {children}
+      </View>
     </ScrollView>
   );
 }

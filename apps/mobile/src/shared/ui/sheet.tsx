@@ -3,8 +3,8 @@ import { type ComponentRef, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { cn } from './cn';
 import { IconButton } from './icon-button';
+import { mergeClasses } from './merge-classes';
 import { REDUCED_FONT_SCALE, MAX_FONT_SCALE } from './text';
 import { useIsShortScreen } from './use-is-short-screen';
 import type { SheetController } from './use-sheet';
@@ -49,7 +49,7 @@ export function Sheet({
       <View className="flex-row items-center gap-3">
         <BottomSheet.Title
           maxFontSizeMultiplier={REDUCED_FONT_SCALE}
-          className={cn('flex-1 font-bold', isShortScreen ? 'text-xl' : 'text-2xl')}
+          className={mergeClasses('flex-1 font-bold', isShortScreen ? 'text-xl' : 'text-2xl')}
         >
           {title}
         </BottomSheet.Title>

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { useAnnouncement } from '@/shared/hooks/use-announcement';
 
-import { cn } from './cn';
 import { Icon, type IconName } from './icon';
 import { LogoMark } from './logo';
+import { mergeClasses } from './merge-classes';
 import { Heading, Text } from './text';
 import { type Tone, TONE_CLASSES } from './tone';
 import { useColorToken } from './use-color-token';
@@ -33,7 +33,7 @@ export function StatusView({ icon, tone, title, message, children }: StatusViewP
         <LogoMark size={124} barColor={barColor} lineColor={lineColor} />
         <View className="absolute -right-5 -bottom-4.5 rounded-full bg-background p-1">
           <View
-            className={cn(
+            className={mergeClasses(
               'size-13 items-center justify-center rounded-full',
               TONE_CLASSES[tone].background,
             )}
@@ -42,7 +42,9 @@ export function StatusView({ icon, tone, title, message, children }: StatusViewP
           </View>
         </View>
       </View>
-      <Heading className={cn('text-center', message === undefined && 'text-xl')}>{title}</Heading>
+      <Heading className={mergeClasses('text-center', message === undefined && 'text-xl')}>
+        {title}
+      </Heading>
       {message !== undefined && <Text className="max-w-76 text-center text-muted">{message}</Text>}
       {children}
     </View>

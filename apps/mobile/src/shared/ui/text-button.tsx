@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { cn } from './cn';
+import { mergeClasses } from './merge-classes';
 import { REDUCED_FONT_SCALE, Text } from './text';
 import { Touchable } from './touchable';
 
@@ -22,12 +22,12 @@ export function TextButton({
   return (
     <Touchable
       disabled={isDisabled}
-      className={cn('justify-center', className)}
+      className={mergeClasses('justify-center', className)}
       onPress={() => onPress()}
     >
       <Text
         maxFontSizeMultiplier={REDUCED_FONT_SCALE}
-        className={cn('font-bold text-sm text-accent', textClassName)}
+        className={mergeClasses('font-bold text-sm text-accent', textClassName)}
       >
         {label}
       </Text>

@@ -9,8 +9,8 @@ import { useAndroidBack } from '@/shared/hooks/use-android-back';
 import type { Draft } from '@/shared/hooks/use-autosave';
 
 import { Card } from './card';
-import { cn } from './cn';
 import { HeaderDoneButton } from './header-button';
+import { mergeClasses } from './merge-classes';
 import { CONTENT_COLUMN_CLASS } from './screen';
 import { MAX_FONT_SCALE } from './text';
 
@@ -61,7 +61,7 @@ export function TextEditor({
       <Stack.Screen options={screenOptions} />
       <Animated.View
         style={paddingStyle}
-        className={cn(CONTENT_COLUMN_CLASS, 'flex-1 gap-2.5 pt-2')}
+        className={mergeClasses(CONTENT_COLUMN_CLASS, 'flex-1 gap-2.5 pt-2')}
       >
         <Card className="flex-1 gap-2 border-2 border-accent p-3.5">
           {aboveInput}

@@ -2,8 +2,8 @@ import { Input, type InputProps } from 'heroui-native/input';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { cn } from './cn';
 import { Icon, type IconName } from './icon';
+import { mergeClasses } from './merge-classes';
 import { MAX_FONT_SCALE } from './text';
 
 interface TextFieldProps extends InputProps {
@@ -28,7 +28,7 @@ export function TextField({
         variant="secondary"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         textAlignVertical={props.multiline ? 'top' : 'center'}
-        className={cn(
+        className={mergeClasses(
           // A line height would push a single line off center on iOS.
           'min-h-13.5 rounded-2xl bg-surface px-4 text-[16px]',
           props.multiline && 'py-4 text-base',

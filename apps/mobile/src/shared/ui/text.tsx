@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import { cn } from './cn';
+import { mergeClasses } from './merge-classes';
 
 export const MAX_FONT_SCALE = 2;
 /** For headings, and for the buttons and notices that share a footer of limited height. */
@@ -13,7 +13,7 @@ export function Text({ className, ...props }: TextProps): ReactNode {
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={cn('font-normal text-base text-foreground', className)}
+      className={mergeClasses('font-normal text-base text-foreground', className)}
       {...props}
     />
   );
@@ -24,7 +24,7 @@ export function Heading({ className, ...props }: TextProps): ReactNode {
     <Text
       role="heading"
       maxFontSizeMultiplier={REDUCED_FONT_SCALE}
-      className={cn('font-bold text-2xl', className)}
+      className={mergeClasses('font-bold text-2xl', className)}
       {...props}
     />
   );
@@ -32,6 +32,10 @@ export function Heading({ className, ...props }: TextProps): ReactNode {
 
 export function SectionTitle({ className, ...props }: TextProps): ReactNode {
   return (
-    <Text role="heading" className={cn('font-semibold text-sm text-muted', className)} {...props} />
+    <Text
+      role="heading"
+      className={mergeClasses('font-semibold text-sm text-muted', className)}
+      {...props}
+    />
   );
 }

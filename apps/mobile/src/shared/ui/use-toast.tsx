@@ -4,8 +4,8 @@ import { Keyboard } from 'react-native';
 
 import { useAnnouncement } from '@/shared/hooks/use-announcement';
 
-import { cn } from './cn';
 import { FadeInView } from './fade-in-view';
+import { mergeClasses } from './merge-classes';
 import { Text } from './text';
 import { TextButton } from './text-button';
 
@@ -34,14 +34,14 @@ function Toast({ message, action, onHide }: ToastProps): ReactNode {
 
   return (
     <FadeInView
-      className={cn(
+      className={mergeClasses(
         'absolute max-w-112 flex-row items-center gap-3 self-center rounded-2xl bg-foreground px-5 shadow-floating',
         action ? 'pointer-events-auto bottom-1 min-h-13.5 w-full' : 'pointer-events-none top-0',
       )}
     >
       <Text
         role="alert"
-        className={cn('shrink py-2.5 font-semibold text-background', action && 'grow')}
+        className={mergeClasses('shrink py-2.5 font-semibold text-background', action && 'grow')}
       >
         {message}
       </Text>

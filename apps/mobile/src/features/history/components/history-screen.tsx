@@ -7,7 +7,7 @@ import type { Post } from '@/features/posts/post.model';
 import { selectPosts, selectUnreadableCount } from '@/features/posts/posts.slice';
 import { goHome } from '@/shared/navigation/go-back';
 import { Button } from '@/shared/ui/button';
-import { cn } from '@/shared/ui/cn';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 import { Notice } from '@/shared/ui/notice';
 import { CONTENT_COLUMN_CLASS, Screen } from '@/shared/ui/screen';
 import { SearchInput } from '@/shared/ui/search-input';
@@ -77,7 +77,7 @@ export function HistoryScreen(): ReactNode {
   const unreadableCount = useAppSelector(selectUnreadableCount);
 
   return (
-    <View className={cn(CONTENT_COLUMN_CLASS, 'flex-1 px-0')}>
+    <View className={mergeClasses(CONTENT_COLUMN_CLASS, 'flex-1 px-0')}>
       {unreadableCount > 0 && (
         <View className="px-4 pt-2">
           <Notice message={t('history.unreadable', { count: unreadableCount })} />

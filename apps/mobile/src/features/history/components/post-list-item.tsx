@@ -9,8 +9,8 @@ import { PlatformIcon } from '@/features/post-settings/components/platform-icon'
 import type { Post } from '@/features/posts/post.model';
 import { formatDate } from '@/shared/text/format-date';
 import { getFirstLine } from '@/shared/text/lines';
-import { cn } from '@/shared/ui/cn';
 import { Icon } from '@/shared/ui/icon';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 import { LIMITED_FONT_SCALE, Text } from '@/shared/ui/text';
 
 const DELETE_THRESHOLD = 80;
@@ -79,7 +79,7 @@ export const PostListItem = memo(({ post, dateFormat, onDelete }: PostListItemPr
       >
         {({ pressed }) => (
           <View
-            className={cn(
+            className={mergeClasses(
               'min-h-17.5 flex-row items-center gap-3 px-4 py-2',
               pressed ? 'bg-surface' : 'bg-background',
             )}

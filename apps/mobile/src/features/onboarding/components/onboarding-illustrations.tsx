@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { cn } from '@/shared/ui/cn';
 import { Icon } from '@/shared/ui/icon';
 import { LevelBars } from '@/shared/ui/level-bars';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 import { Text } from '@/shared/ui/text';
 
 /** Each illustration is drawn for a square of this size, and scaled to fit its panel. */
@@ -19,7 +19,7 @@ interface PostPlaceholderProps {
 
 function PostPlaceholder({ lineWidths, className, children }: PostPlaceholderProps): ReactNode {
   return (
-    <View className={cn('gap-2.5 rounded-card bg-hero-foreground p-4', className)}>
+    <View className={mergeClasses('gap-2.5 rounded-card bg-hero-foreground p-4', className)}>
       {children}
       {lineWidths.map((width, index) => (
         <View key={index} className="h-3 rounded-full bg-hero/10" style={{ width: `${width}%` }} />

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
 import { Card } from '@/shared/ui/card';
-import { cn } from '@/shared/ui/cn';
 import { Icon } from '@/shared/ui/icon';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 import { CONTENT_COLUMN_CLASS } from '@/shared/ui/screen';
 import { Heading, Text } from '@/shared/ui/text';
 import { useIsShortScreen } from '@/shared/ui/use-is-short-screen';
@@ -50,7 +50,7 @@ export function OnboardingPanel({ name }: { name: PanelName }): ReactNode {
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow">
-      <View className={cn(CONTENT_COLUMN_CLASS, 'grow gap-4 pb-2')}>
+      <View className={mergeClasses(CONTENT_COLUMN_CLASS, 'grow gap-4 pb-2')}>
         <View
           aria-hidden
           className="max-h-105 min-h-32 grow items-center justify-center overflow-hidden rounded-4xl bg-hero"
@@ -60,8 +60,8 @@ export function OnboardingPanel({ name }: { name: PanelName }): ReactNode {
             {ILLUSTRATIONS[name]}
           </View>
         </View>
-        <View className={cn('gap-2 px-2', !isShortScreen && 'pt-3')}>
-          <Heading className={cn(!isShortScreen && 'text-4xl')}>
+        <View className={mergeClasses('gap-2 px-2', !isShortScreen && 'pt-3')}>
+          <Heading className={mergeClasses(!isShortScreen && 'text-4xl')}>
             {t(`onboarding.${name}.title`)}
           </Heading>
           <Text className="text-lg text-muted">{t(`onboarding.${name}.message`)}</Text>

@@ -9,7 +9,7 @@ import { useAnnouncement } from '@/shared/hooks/use-announcement';
 import { useSingleFlight } from '@/shared/hooks/use-single-flight';
 import { requestMicrophonePermission } from '@/shared/infra/audio/microphone-permission';
 import { Button } from '@/shared/ui/button';
-import { cn } from '@/shared/ui/cn';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 import { ScreenFooter, StatusBarSpacer } from '@/shared/ui/screen';
 
 import { OnboardingPanel, PANEL_NAMES } from './onboarding-panel';
@@ -29,7 +29,7 @@ function PageIndicator({ activeIndex }: { activeIndex: number }): ReactNode {
       {PANEL_NAMES.map((name, index) => (
         <View
           key={name}
-          className={cn(
+          className={mergeClasses(
             'h-2 rounded-full',
             index === activeIndex ? 'w-6 bg-accent' : 'w-2 bg-track',
           )}

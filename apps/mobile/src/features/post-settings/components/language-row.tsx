@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { cn } from '@/shared/ui/cn';
 import { Icon } from '@/shared/ui/icon';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 import { ActionRow } from '@/shared/ui/row-group';
 import { SearchInput } from '@/shared/ui/search-input';
 import { Sheet } from '@/shared/ui/sheet';
@@ -29,7 +29,9 @@ function LanguageOption({ language, isSelected, onPress }: LanguageOptionProps):
       onPress={onPress}
     >
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
-        <Text className={cn('font-semibold', isSelected && 'text-accent')}>{language.name}</Text>
+        <Text className={mergeClasses('font-semibold', isSelected && 'text-accent')}>
+          {language.name}
+        </Text>
         {language.nativeName !== language.name && (
           <Text className="text-sm text-muted">{language.nativeName}</Text>
         )}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { cn } from '@/shared/ui/cn';
 import { Icon } from '@/shared/ui/icon';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 
 import type { PostPlatform } from '../post-settings.model';
 
@@ -16,7 +16,7 @@ export function PlatformIcon({ platform, size = 18, className }: PlatformIconPro
     <Icon
       name={`logo-${platform}`}
       size={size}
-      className={cn(platform === 'linkedin' && 'text-linkedin', className)}
+      className={mergeClasses(platform === 'linkedin' && 'text-linkedin', className)}
     />
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { PlatformIcon } from '@/features/post-settings/components/platform-icon';
 import type { PostPlatform } from '@/features/post-settings/post-settings.model';
 import type { LengthCheck } from '@/features/posts/character-count';
-import { cn } from '@/shared/ui/cn';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 import { ProgressRing } from '@/shared/ui/progress-ring';
 import { Text } from '@/shared/ui/text';
 
@@ -32,7 +32,7 @@ export function PlatformCounter({ platform, check }: PlatformCounterProps): Reac
         className="flex-row items-center gap-2"
       >
         <Text
-          className={cn(
+          className={mergeClasses(
             'font-semibold text-sm tabular-nums',
             isOverLimit ? 'text-danger' : 'text-muted',
           )}

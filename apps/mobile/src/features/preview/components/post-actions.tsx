@@ -11,8 +11,8 @@ import { ShareButtons } from '@/features/sharing/components/share-buttons';
 import { TooLongSheet } from '@/features/sharing/components/too-long-sheet';
 import { useSharing } from '@/features/sharing/hooks/use-sharing';
 import { isBlank } from '@/shared/text/lines';
-import { cn } from '@/shared/ui/cn';
 import { Icon, type IconName } from '@/shared/ui/icon';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 import { LIMITED_FONT_SCALE, Text } from '@/shared/ui/text';
 import { Touchable } from '@/shared/ui/touchable';
 import { useSheet } from '@/shared/ui/use-sheet';
@@ -30,7 +30,7 @@ function ToolbarButton({ label, icon, isDisabled, onPress }: ToolbarButtonProps)
       aria-label={label}
       disabled={isDisabled}
       // Only a label of several words can wrap when the toolbar runs out of width.
-      className={cn(
+      className={mergeClasses(
         'min-h-13.5 grow items-center gap-1 px-0.5 py-2.5',
         label.includes(' ') && 'shrink',
       )}
@@ -63,7 +63,7 @@ export function PostActions({ post, revision, onEdit }: PostActionsProps): React
 
   return (
     <View
-      className={cn(
+      className={mergeClasses(
         '-mt-1 border-t border-separator',
         (isRevising || revision.failure) && 'pt-2.5',
       )}

@@ -7,8 +7,8 @@ import type { Post } from '@/features/posts/post.model';
 import { VersionsSheet } from '@/features/revision/components/versions-sheet';
 import { isBlank } from '@/shared/text/lines';
 import { Card } from '@/shared/ui/card';
-import { cn } from '@/shared/ui/cn';
 import { Icon } from '@/shared/ui/icon';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 import { Text } from '@/shared/ui/text';
 import { Touchable } from '@/shared/ui/touchable';
 import { useSheet } from '@/shared/ui/use-sheet';
@@ -49,7 +49,7 @@ export function PostCard({ post, isRevising, onEdit }: PostCardProps): ReactNode
         suppressHighlighting
         testID="post-text"
         accessibilityRole="text"
-        className={cn('pt-3 pb-1', (isEmpty || isRevising) && 'text-muted')}
+        className={mergeClasses('pt-3 pb-1', (isEmpty || isRevising) && 'text-muted')}
         onPress={isRevising ? undefined : onEdit}
       >
         {isEmpty ? t('preview.emptyText') : highlightHashtags(post.text)}
@@ -67,7 +67,7 @@ export function PostCard({ post, isRevising, onEdit }: PostCardProps): ReactNode
           <Icon name="chevron-down" size={14} className="text-muted" />
         </Touchable>
         <Text
-          className={cn(
+          className={mergeClasses(
             'font-semibold text-xs',
             post.status === 'shared' ? 'text-accent' : 'text-muted',
           )}

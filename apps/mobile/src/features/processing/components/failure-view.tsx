@@ -8,9 +8,9 @@ import { discardRecording } from '@/features/recording/recording.thunks';
 import type { FailureReason } from '@/shared/api/api-client';
 import { goHome } from '@/shared/navigation/go-back';
 import { Button } from '@/shared/ui/button';
-import { cn } from '@/shared/ui/cn';
 import type { IconName } from '@/shared/ui/icon';
 import { IconButton } from '@/shared/ui/icon-button';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 import { CONTENT_COLUMN_CLASS, Screen } from '@/shared/ui/screen';
 import { StatusView } from '@/shared/ui/status-view';
 import { TapGuard } from '@/shared/ui/tap-guard';
@@ -38,7 +38,7 @@ export function FailureView({ reason, onRetry }: FailureViewProps): ReactNode {
   }
 
   const header = (
-    <View className={cn(CONTENT_COLUMN_CLASS, 'pt-safe-offset-2')}>
+    <View className={mergeClasses(CONTENT_COLUMN_CLASS, 'pt-safe-offset-2')}>
       <IconButton label={t('common.back')} icon="chevron-back" onPress={goHome} />
     </View>
   );

@@ -9,10 +9,10 @@ import { useAnnouncement } from '@/shared/hooks/use-announcement';
 import { useScreenAwake } from '@/shared/infra/use-screen-awake';
 import { goHome } from '@/shared/navigation/go-back';
 import { Button } from '@/shared/ui/button';
-import { cn } from '@/shared/ui/cn';
 import { FadeInView } from '@/shared/ui/fade-in-view';
 import { Icon } from '@/shared/ui/icon';
 import { LevelBars } from '@/shared/ui/level-bars';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 import { PulseView } from '@/shared/ui/pulse-view';
 import { Screen, StatusBarSpacer } from '@/shared/ui/screen';
 import { Spinner } from '@/shared/ui/spinner';
@@ -34,7 +34,7 @@ function ProgressIllustration(): ReactNode {
   return (
     <View
       aria-hidden
-      className={cn(
+      className={mergeClasses(
         'flex-row items-center justify-center gap-5 rounded-4xl bg-hero',
         isShortScreen ? 'h-38' : 'h-66',
       )}
@@ -46,7 +46,11 @@ function ProgressIllustration(): ReactNode {
       />
       <View className="gap-3">
         {LINE_CLASSES.map((className, index) => (
-          <PulseView key={className} index={index} className={cn('h-5 rounded-full', className)} />
+          <PulseView
+            key={className}
+            index={index}
+            className={mergeClasses('h-5 rounded-full', className)}
+          />
         ))}
       </View>
     </View>
@@ -69,7 +73,7 @@ function StepRow({ label, status }: StepRowProps): ReactNode {
       className="flex-row items-center gap-3.5 px-2"
     >
       <View
-        className={cn(
+        className={mergeClasses(
           'size-8 items-center justify-center rounded-full',
           STEP_MARKER_CLASSES[status],
         )}
@@ -81,7 +85,7 @@ function StepRow({ label, status }: StepRowProps): ReactNode {
       </View>
       <Text
         maxFontSizeMultiplier={REDUCED_FONT_SCALE}
-        className={cn('flex-1 font-bold text-xl', status !== 'active' && 'text-muted')}
+        className={mergeClasses('flex-1 font-bold text-xl', status !== 'active' && 'text-muted')}
       >
         {label}
       </Text>

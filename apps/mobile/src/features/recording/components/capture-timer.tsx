@@ -4,7 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import type { Capture } from '@/shared/infra/audio/capture';
 import { playHaptic } from '@/shared/infra/haptics';
-import { cn } from '@/shared/ui/cn';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 import { ProgressRing } from '@/shared/ui/progress-ring';
 import { Text } from '@/shared/ui/text';
 
@@ -37,7 +37,7 @@ export function CaptureTimer({ capture }: { capture: Capture }): ReactNode {
         {formatDuration(elapsedMs)}
       </Text>
       <Text
-        className={cn(
+        className={mergeClasses(
           'text-center tabular-nums',
           hasWarning ? 'font-bold text-hero-warning' : 'text-hero-muted',
         )}

@@ -10,9 +10,9 @@ import { useAndroidBack } from '@/shared/hooks/use-android-back';
 import { useAnnouncement } from '@/shared/hooks/use-announcement';
 import type { Capture } from '@/shared/infra/audio/capture';
 import { useScreenAwake } from '@/shared/infra/use-screen-awake';
-import { cn } from '@/shared/ui/cn';
 import { FadeInView } from '@/shared/ui/fade-in-view';
 import { Icon } from '@/shared/ui/icon';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 import { PulseView } from '@/shared/ui/pulse-view';
 import { CONTENT_COLUMN_CLASS, Screen } from '@/shared/ui/screen';
 import { TapGuard } from '@/shared/ui/tap-guard';
@@ -44,7 +44,9 @@ function CaptureHeader({ isPaused }: { isPaused: boolean }): ReactNode {
   useAnnouncement(status);
 
   return (
-    <View className={cn(CONTENT_COLUMN_CLASS, 'flex-row justify-between pt-safe-offset-2')}>
+    <View
+      className={mergeClasses(CONTENT_COLUMN_CLASS, 'flex-row justify-between pt-safe-offset-2')}
+    >
       <StatusPill label={status}>
         {isPaused ? (
           <Icon name="pause" size={14} className="text-hero-warning" />
@@ -97,7 +99,10 @@ export function CaptureView({ capture }: { capture: Capture }): ReactNode {
           <LevelMeter
             capture={capture}
             className="absolute inset-0 gap-2"
-            barClassName={cn('min-h-6 w-6', isPaused ? 'bg-hero-surface' : 'bg-hero-accent')}
+            barClassName={mergeClasses(
+              'min-h-6 w-6',
+              isPaused ? 'bg-hero-surface' : 'bg-hero-accent',
+            )}
           />
         </View>
       </Screen>

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/bootstrap/store-hooks';
-import { cn } from '@/shared/ui/cn';
 import { Icon } from '@/shared/ui/icon';
 import { LevelBars } from '@/shared/ui/level-bars';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 import { Notice } from '@/shared/ui/notice';
 import { Screen } from '@/shared/ui/screen';
 import { Spinner } from '@/shared/ui/spinner';
@@ -74,13 +74,13 @@ export function IdleView(props: IdleViewProps): ReactNode {
           onDismiss={() => dispatch(noticeDismissed())}
         />
       )}
-      <View className={cn('grow justify-center', isShortScreen ? 'gap-3' : 'gap-10')}>
+      <View className={mergeClasses('grow justify-center', isShortScreen ? 'gap-3' : 'gap-10')}>
         <RecordHeading title={t('record.title')} subtitle={t('record.subtitle')} />
         <View className="items-center gap-3">
           {!(isShortScreen && notice) && (
             <LevelBars
               heights={[23, 23, 40, 66, 100, 57, 80, 40, 23, 23]}
-              className={cn('gap-2', isShortScreen ? 'h-12' : 'h-15')}
+              className={mergeClasses('gap-2', isShortScreen ? 'h-12' : 'h-15')}
               barClassName="min-h-3.5 w-3.5 bg-accent-soft"
             />
           )}
@@ -89,7 +89,7 @@ export function IdleView(props: IdleViewProps): ReactNode {
           </Text>
         </View>
       </View>
-      <View className={cn(!isShortScreen && 'pb-4')}>
+      <View className={mergeClasses(!isShortScreen && 'pb-4')}>
         <PlatformChip />
       </View>
     </Screen>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import type { Capture } from '@/shared/infra/audio/capture';
-import { cn } from '@/shared/ui/cn';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 
 import { useLevels } from '../hooks/use-capture-progress';
 
@@ -35,7 +35,7 @@ function MeterBar({ height, className }: { height: number; className: string }):
   const style = useAnimatedStyle(() => ({
     height: withTiming<`${number}%`>(`${height}%`, { duration: TRANSITION_MS }),
   }));
-  return <Animated.View className={cn('rounded-full', className)} style={style} />;
+  return <Animated.View className={mergeClasses('rounded-full', className)} style={style} />;
 }
 
 interface LevelMeterProps {
@@ -51,7 +51,7 @@ export function LevelMeter({ capture, className, barClassName }: LevelMeterProps
     <View
       aria-hidden
       testID="level-meter"
-      className={cn('flex-row items-center justify-center', className)}
+      className={mergeClasses('flex-row items-center justify-center', className)}
     >
       {BARS.map(({ age, maxHeight }) => (
         <MeterBar

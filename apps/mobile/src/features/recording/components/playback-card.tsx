@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { usePlayback } from '@/shared/infra/audio/use-playback';
 import { Card } from '@/shared/ui/card';
-import { cn } from '@/shared/ui/cn';
 import { IconButton } from '@/shared/ui/icon-button';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 import { LIMITED_FONT_SCALE, Text } from '@/shared/ui/text';
 
 import { formatDuration, type Recording } from '../recording.model';
@@ -22,14 +22,14 @@ export function PlaybackCard({ recording }: { recording: Recording }): ReactNode
         label={t(isPlaying ? 'record.review.pause' : 'record.review.play')}
         icon={isPlaying ? 'pause' : 'play'}
         className="size-13 bg-accent"
-        iconClassName={cn('text-accent-foreground', !isPlaying && 'pl-0.5')}
+        iconClassName={mergeClasses('text-accent-foreground', !isPlaying && 'pl-0.5')}
         onPress={togglePlayback}
       />
       <View aria-hidden className="h-13.5 flex-1 flex-row items-center justify-between gap-0.5">
         {waveform.map((level, index) => (
           <View
             key={index}
-            className={cn(
+            className={mergeClasses(
               'min-h-1.5 max-w-1 flex-1 rounded-full',
               index < playedBarCount ? 'bg-accent' : 'bg-track',
             )}

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { cn } from '@/shared/ui/cn';
 import { IconButton } from '@/shared/ui/icon-button';
 import { Logo } from '@/shared/ui/logo';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 import { CONTENT_COLUMN_CLASS } from '@/shared/ui/screen';
 import { Heading, LIMITED_FONT_SCALE } from '@/shared/ui/text';
 
@@ -13,7 +13,9 @@ export function RecordHeader({ hasHistoryButton }: { hasHistoryButton: boolean }
   const { t } = useTranslation();
 
   return (
-    <View className={cn(CONTENT_COLUMN_CLASS, 'flex-row items-center gap-2 pt-safe-offset-2')}>
+    <View
+      className={mergeClasses(CONTENT_COLUMN_CLASS, 'flex-row items-center gap-2 pt-safe-offset-2')}
+    >
       <Logo size={32} />
       <Heading maxFontSizeMultiplier={LIMITED_FONT_SCALE} className="flex-1 text-xl">
         {t('common.appName')}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { cn } from '@/shared/ui/cn';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 import { Heading, Text } from '@/shared/ui/text';
 import { useIsShortScreen } from '@/shared/ui/use-is-short-screen';
 
@@ -10,7 +10,9 @@ export function RecordHeading({ title, subtitle }: { title: string; subtitle: st
 
   return (
     <View className={isShortScreen ? 'gap-1' : 'gap-3'}>
-      <Heading className={cn('text-center', !isShortScreen && 'text-4xl')}>{title}</Heading>
+      <Heading className={mergeClasses('text-center', !isShortScreen && 'text-4xl')}>
+        {title}
+      </Heading>
       <Text className="text-center text-muted">{subtitle}</Text>
     </View>
   );

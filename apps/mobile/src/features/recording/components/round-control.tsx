@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { cn } from '@/shared/ui/cn';
 import { Icon, type IconName } from '@/shared/ui/icon';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 import { LIMITED_FONT_SCALE, Text } from '@/shared/ui/text';
 import { Touchable } from '@/shared/ui/touchable';
 
@@ -31,7 +31,7 @@ export function RoundControl({
       <View className="h-28.5 items-center justify-center">{children}</View>
       <Text
         maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        className={cn(
+        className={mergeClasses(
           'text-center font-semibold text-sm',
           isOnHero ? 'text-hero-muted' : 'text-muted',
         )}
@@ -46,12 +46,16 @@ export function SideControl({ icon, ...props }: RoundControlProps & { icon: Icon
   return (
     <RoundControl {...props}>
       <View
-        className={cn(
+        className={mergeClasses(
           'size-14 items-center justify-center rounded-full',
           props.isOnHero ? 'bg-hero-surface' : 'bg-surface',
         )}
       >
-        <Icon name={icon} size={25} className={cn(props.isOnHero && 'text-hero-foreground')} />
+        <Icon
+          name={icon}
+          size={25}
+          className={mergeClasses(props.isOnHero && 'text-hero-foreground')}
+        />
       </View>
     </RoundControl>
   );

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { goBack } from '@/shared/navigation/go-back';
-import { cn } from '@/shared/ui/cn';
 import { Icon } from '@/shared/ui/icon';
 import { IconButton } from '@/shared/ui/icon-button';
 import { LevelBars } from '@/shared/ui/level-bars';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 import { CONTENT_COLUMN_CLASS } from '@/shared/ui/screen';
 import { Heading, LIMITED_FONT_SCALE, Text } from '@/shared/ui/text';
 import { useIsShortScreen } from '@/shared/ui/use-is-short-screen';
@@ -19,9 +19,16 @@ export function PaywallHeader(): ReactNode {
   const isShortScreen = useIsShortScreen();
 
   return (
-    <View className={cn('bg-hero pt-safe-offset-2', isShortScreen && 'rounded-b-3xl pb-2')}>
+    <View
+      className={mergeClasses('bg-hero pt-safe-offset-2', isShortScreen && 'rounded-b-3xl pb-2')}
+    >
       {isFocused && <StatusBar style="light" />}
-      <View className={cn(CONTENT_COLUMN_CLASS, 'flex-row items-center justify-between pb-2 pl-6')}>
+      <View
+        className={mergeClasses(
+          CONTENT_COLUMN_CLASS,
+          'flex-row items-center justify-between pb-2 pl-6',
+        )}
+      >
         {isShortScreen ? (
           <Heading
             maxFontSizeMultiplier={LIMITED_FONT_SCALE}
@@ -47,7 +54,7 @@ export function PaywallHeader(): ReactNode {
       {isShortScreen && (
         <Text
           maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-          className={cn(CONTENT_COLUMN_CLASS, 'px-6 pb-1.5 text-sm text-hero-muted')}
+          className={mergeClasses(CONTENT_COLUMN_CLASS, 'px-6 pb-1.5 text-sm text-hero-muted')}
         >
           {t('paywall.benefits.0')}
         </Text>
@@ -76,7 +83,7 @@ export function PaywallHero(): ReactNode {
 
   return (
     <View className="rounded-b-4xl bg-hero">
-      <View className={cn(CONTENT_COLUMN_CLASS, 'gap-3.5 px-6 pt-1 pb-6')}>
+      <View className={mergeClasses(CONTENT_COLUMN_CLASS, 'gap-3.5 px-6 pt-1 pb-6')}>
         <Heading className="text-4xl text-hero-foreground">{t('paywall.title')}</Heading>
         <BenefitList />
       </View>

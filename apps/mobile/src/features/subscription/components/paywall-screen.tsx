@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import type { ProductId } from '@/core/ports/billing';
-import { cn } from '@/shared/ui/cn';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 import { CONTENT_COLUMN_CLASS } from '@/shared/ui/screen';
 import { StatusView } from '@/shared/ui/status-view';
 import { useIsShortScreen } from '@/shared/ui/use-is-short-screen';
@@ -26,7 +26,13 @@ export function PaywallScreen(): ReactNode {
       <PaywallHeader />
       <ScrollView bounces={false} contentContainerClassName="grow">
         {!isShortScreen && <PaywallHero />}
-        <View className={cn(CONTENT_COLUMN_CLASS, 'grow pb-2', isShortScreen ? 'pt-3' : 'pt-5')}>
+        <View
+          className={mergeClasses(
+            CONTENT_COLUMN_CLASS,
+            'grow pb-2',
+            isShortScreen ? 'pt-3' : 'pt-5',
+          )}
+        >
           {status === 'loading' && <PlanListSkeleton />}
           {status === 'unreachable' && (
             <StatusView

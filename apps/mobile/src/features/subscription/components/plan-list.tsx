@@ -5,8 +5,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { useAppSelector } from '@/bootstrap/store-hooks';
 import { type Plan, PRODUCT_IDS, type ProductId } from '@/core/ports/billing';
 import { ChoiceGroup } from '@/shared/ui/choice-group';
-import { cn } from '@/shared/ui/cn';
 import { Icon } from '@/shared/ui/icon';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 import { PulseView } from '@/shared/ui/pulse-view';
 import { LIMITED_FONT_SCALE, Text } from '@/shared/ui/text';
 
@@ -20,26 +20,31 @@ function PlanCard({ plan, isSelected }: { plan: Plan; isSelected: boolean }): Re
 
   return (
     <View
-      className={cn(
+      className={mergeClasses(
         'min-h-18 flex-1 flex-row items-center gap-2.5 rounded-card border-2 px-3.5 py-2.5',
         isSelected ? 'border-accent bg-accent-soft' : 'border-surface bg-surface',
       )}
     >
       <View
-        className={cn(
+        className={mergeClasses(
           'size-6 items-center justify-center rounded-full',
           isSelected ? 'bg-accent' : 'border-2 border-muted',
         )}
       >
         {isSelected && <Icon name="checkmark" size={16} className="text-accent-foreground" />}
       </View>
-      <View className={cn('flex-1', !isTextLarge && 'flex-row items-center justify-between gap-2')}>
+      <View
+        className={mergeClasses(
+          'flex-1',
+          !isTextLarge && 'flex-row items-center justify-between gap-2',
+        )}
+      >
         <View className="shrink flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
           <Text className="font-bold text-lg">{t(`paywall.plans.${plan.id}.name`)}</Text>
           {plan.trialEligible && <Badge label={t('paywall.trialBadge')} />}
           {isCurrent && <Badge label={t('paywall.currentBadge')} />}
         </View>
-        <View className={cn(!isTextLarge && 'max-w-[62%] items-end')}>
+        <View className={mergeClasses(!isTextLarge && 'max-w-[62%] items-end')}>
           <Text className="font-bold text-lg">{plan.localizedPrice}</Text>
           <Text className="text-xs text-muted">{t(`paywall.plans.${plan.id}.period`)}</Text>
         </View>

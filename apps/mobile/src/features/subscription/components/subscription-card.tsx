@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '@/bootstrap/store-hooks';
 import { formatDate } from '@/shared/text/format-date';
 import { Button } from '@/shared/ui/button';
 import { Card } from '@/shared/ui/card';
-import { cn } from '@/shared/ui/cn';
+import { mergeClasses } from '@/shared/ui/merge-classes';
 import { Heading, Text } from '@/shared/ui/text';
 import { TextButton } from '@/shared/ui/text-button';
 import { useToast } from '@/shared/ui/use-toast';
@@ -47,7 +47,7 @@ export function SubscriptionCard(): ReactNode {
           {status !== 'none' && (
             <Badge
               label={t(`subscription.badges.${status}`)}
-              className={cn('px-3.5 py-1.25', status === 'expired' && 'bg-hero-warning')}
+              className={mergeClasses('px-3.5 py-1.25', status === 'expired' && 'bg-hero-warning')}
             />
           )}
         </View>

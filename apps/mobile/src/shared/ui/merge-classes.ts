@@ -1,6 +1,6 @@
 import { type ClassValue, clsx } from 'clsx';
 import { twMerge } from 'tailwind-merge';
 
-export function cn(...classNames: ClassValue[]): string {
+export function mergeClasses(...classNames: ClassValue[]): string {
   return twMerge(clsx(classNames));
 }
